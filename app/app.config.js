@@ -1,0 +1,23 @@
+const { version } = require('./package.json');
+
+const APP_ID = 'app.markdownvault';
+
+module.exports = {
+  name: 'Markdown Vault',
+  slug: 'markdown-vault',
+  scheme: 'mdvault',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#FEF984' },
+    // A cloud backup would hand notes and tokens to a third party, and restore a stale queue.
+    allowBackup: false,
+  },
+  web: { favicon: './assets/icon.png', output: 'single' },
+  // Set by the web build alone: on phones it would also move the bundled assets.
+  experiments: { baseUrl: process.env.MDVAULT_WEB_BASE },
+  plugins: ['expo-font', 'expo-web-browser', './plugins/withStorageSize'],
+};

@@ -1,0 +1,30 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const ROOT = path.join(__dirname, '..');
+const OWN_PACKAGE = /^markdown-vault\/((?:core|sdk)(?:\/.+)?)$/;
+
+const EVERYWHERE = {
+  // The package's index brings twenty icon fonts with their tables; nano-design draws from one.
+  '@expo/vector-icons': path.join(__dirname, 'src/theme/iconFont.js'),
+};
+const ON_PHONES = {
+  // Yjs asks lib0 for random numbers, which expects a native module that Expo does not have.
+  'lib0/webcrypto': path.join(__dirname, 'src/services/webcrypto.js'),
+};
+
+const targetOf = (name, platform) => {
+  const [, part] = OWN_PACKAGE.exec(name) ?? [];
+  if (part) return path.join(ROOT, part);
+
+  return EVERYWHERE[name] ?? (platform === 'web' ? undefined : ON_PHONES[name]) ?? name;
+};
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = ['app', 'core', 'sdk', 'node_modules'].map((folder) => path.join(ROOT, folder));
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, targetOf(name, platform), platform);
+
+module.exports = config;

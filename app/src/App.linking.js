@@ -1,0 +1,53 @@
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { addEventListener, getLinkingURL } from 'expo-linking';
+
+import { appPathOf, settledPlace } from './modules';
+
+const config = {
+  initialRouteName: 'Vaults',
+  screens: {
+    Vaults: '',
+    Account: 'settings/account',
+    Conflict: 'vaults/:vaultId/conflicts/:noteId',
+    Editor: 'vaults/:vaultId/notes/:noteId',
+    History: 'history/:noteId',
+    Integrations: 'settings/integrations',
+    Profile: 'profile/:handle',
+    Queue: 'changes',
+    Settings: 'settings',
+    SharedLink: 'shared/:token',
+    SignIn: 'sign-in',
+    Trash: 'vaults/:vaultId/trash',
+    Vault: {
+      path: 'vaults/:vaultId',
+      initialRouteName: 'Notes',
+      screens: { Notes: '', Chat: 'chat', Graph: 'graph', Search: 'search' },
+    },
+  },
+};
+
+const launchPath = () => appPathOf(getLinkingURL() ?? '');
+
+const pathOf = (state) => getPathFromState(settledPlace(state), config);
+
+/** Addresses of pages on the web, and links that open the phone app. */
+export const linking = {
+  config,
+  getInitialURL: launchPath,
+  getPathFromState: (state) => `${process.env.EXPO_BASE_URL ?? ''}${pathOf(state)}`,
+  getStateFromPath: (link) => getStateFromPath(appPathOf(link), config),
+  // Links arrive here as paths already, because a share link's server must not be cut off as a prefix.
+  prefixes: [''],
+  subscribe: (listener) => {
+    const subscription = addEventListener('url', ({ url }) => listener(appPathOf(url)));
+
+    return () => subscription.remove();
+  },
+};
+
+/** The remembered place, unless the app was opened by a link to somewhere else. */
+export const placeToReopen = (place) => {
+  const linked = launchPath();
+
+  return place && (linked === '/' || linked === pathOf(place)) ? place : undefined;
+};

@@ -1,0 +1,75 @@
+import { Pressable, View } from '@satoshi-ltd/nano-design';
+import PropTypes from 'prop-types';
+
+import { style } from './Row.style';
+import { GLYPHS } from '../../modules';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+/**
+ * A list row: round icon, title, caption, and `meta` (a date) on the right. With `tile` it is a settings row.
+ * `trailing` holds controls of its own, so it sits beside the pressable part and not inside it.
+ */
+export const Row = ({
+  accent = false,
+  caption,
+  children,
+  danger = false,
+  icon,
+  meta,
+  onPress,
+  style: extra,
+  tile = false,
+  title,
+  trailing,
+  ...others
+}) => {
+  const Body = onPress ? Pressable : View;
+  const lemon = accent || tile;
+
+  return (
+    <View row style={extra}>
+      <Body {...(onPress && { onPress, role: 'button' })} {...others} style={[style.body, tile && style.settings]}>
+        {icon && (
+          <View style={[style.badge, tile && style.tile, lemon && style.accent]}>
+            <Icon color={lemon ? 'onAccent' : danger ? 'error' : 'content'} name={icon} />
+          </View>
+        )}
+        <View flex>
+          <View row style={style.line}>
+            <Text bold={!tile} color={danger ? 'error' : 'content'} lines={tile ? undefined : 1} style={style.title}>
+              {title}
+            </Text>
+            {Boolean(meta) && (
+              <Text color="muted" size="tiny">
+                {meta}
+              </Text>
+            )}
+          </View>
+          {Boolean(caption) && (
+            <Text color="muted" lines={tile ? undefined : 1} size="caption">
+              {caption}
+            </Text>
+          )}
+          {children}
+        </View>
+        {tile && onPress && !trailing && <Icon name={GLYPHS.forward} />}
+      </Body>
+      {trailing}
+    </View>
+  );
+};
+
+Row.propTypes = {
+  accent: PropTypes.bool,
+  caption: PropTypes.node,
+  children: PropTypes.node,
+  danger: PropTypes.bool,
+  icon: PropTypes.string,
+  meta: PropTypes.string,
+  onPress: PropTypes.func,
+  style: PropTypes.any,
+  tile: PropTypes.bool,
+  title: PropTypes.node,
+  trailing: PropTypes.node,
+};

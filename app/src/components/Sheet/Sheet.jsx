@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from '@satoshi-ltd/nano-design';
+import PropTypes from 'prop-types';
+import { KeyboardAvoidingView, Pressable, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { style } from './Sheet.style';
+import { useWide } from '../../contexts';
+import { GLYPHS, WORDS } from '../../modules';
+import { useDialogFocus } from '../../services';
+import { Heading } from '../Heading';
+import { IconButton } from '../IconButton';
+
+/** The frame of a modal route: a bottom sheet over a veil, or a centred dialog on a wide window. */
+export const Sheet = ({ children, footer, scroll = true, title }) => {
+  const navigation = useNavigation();
+  const { bottom, top } = useSafeAreaInsets();
+  const wide = useWide();
+
+  const handleClose = () => navigation.goBack();
+  const dialog = useDialogFocus(handleClose);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={style.veil}>
+      <View style={[style.stage, wide && style.centred, { marginTop: top }]}>
+        <Pressable aria-hidden onPress={handleClose} style={style.outside} tabIndex={-1} />
+        <View
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={handleClose}
+          ref={dialog}
+          role="dialog"
+          style={[style.sheet, wide ? style.dialog : { paddingBottom: bottom }, !scroll && style.tall]}
+        >
+          <IconButton icon={GLYPHS.collapse} label={WORDS.close} onPress={handleClose} style={style.close} />
+          <View style={style.gutter}>
+            <Heading level={1} lines={3}>
+              {title}
+            </Heading>
+          </View>
+          {scroll ? (
+            <ScrollView
+              contentContainerStyle={style.content}
+              keyboardShouldPersistTaps="handled"
+              style={style.scroller}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View flex>{children}</View>
+          )}
+          {footer && <View style={style.footer}>{footer}</View>}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+};
+
+Sheet.propTypes = {
+  children: PropTypes.node,
+  footer: PropTypes.node,
+  scroll: PropTypes.bool,
+  title: PropTypes.string.isRequired,
+};

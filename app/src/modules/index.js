@@ -1,0 +1,5 @@
+export * from './format';
+export * from './glyphs';
+export * from './messageOf';
+export * from './places';
+export * from './wording';

@@ -1,0 +1,34 @@
+const WEB_BASE = /^\/app(?=[/?]|$)/;
+const SERVER_PAGE = /^(https?:\/\/[^?#]+?)\/(?:shared\/([\w-]+)|@([\w-]+))\/?(?:[?#].*)?$/;
+
+/** Routes that only make sense while whoever opened them is still waiting. */
+const PASSING_ROUTES = new Set(['Confirm', 'Import', 'Menu', 'Move', 'Prompt', 'Share', 'Upgrade']);
+
+const settledRoute = ({
+  name,
+  params: { focus: _focus, passage: _passage, screen: _screen, params: _params, ...params } = {},
+  state,
+}) => ({
+  name,
+  params,
+  state: state && { index: state.index, routes: state.routes.map(settledRoute) },
+});
+
+/** A navigation state without its sheets and one-off parameters: what a reload or a relaunch comes back to. */
+export const settledPlace = ({ routes }) => {
+  const kept = routes.filter(({ name }) => !PASSING_ROUTES.has(name)).map(settledRoute);
+
+  return { index: kept.length - 1, routes: kept };
+};
+
+/** The app's own path for a link: one of its pages, or a server's share link or profile page. */
+export const appPathOf = (link) => {
+  const [, server, shareToken, handle] = SERVER_PAGE.exec(link) ?? [];
+  if (server)
+    return `/${shareToken ? `shared/${shareToken}` : `profile/${handle}`}?server=${encodeURIComponent(server)}`;
+
+  return link
+    .replace(/^https?:\/\/[^/]+|^mdvault:\/(?=\/)/, '')
+    .replace(WEB_BASE, '')
+    .replace(/^\/*/, '/');
+};

@@ -1,0 +1,9 @@
+import { account } from './account';
+import { common } from './common';
+import { editor } from './editor';
+import { features } from './features';
+import { sync } from './sync';
+import { vaults } from './vaults';
+
+/** Everything that the app says to a user, grouped by screen. */
+export const WORDS = { ...common, ...account, ...vaults, ...sync, ...editor, ...features };

@@ -1,0 +1,15 @@
+/** What differs between the phone app and the page that a server serves. */
+export const HostService = {
+  managedServer: window.location.origin,
+
+  /** Installs the service worker, and asks the browser not to evict the notes when it runs short of space. */
+  keepForOffline: () => {
+    if (__DEV__) return;
+    // Private windows may refuse either; the app then still works while the page stays open.
+    navigator.serviceWorker?.register(`${process.env.EXPO_BASE_URL}/sw.js`).catch(() => {});
+    navigator.storage?.persist().catch(() => {});
+  },
+
+  paintBackdrop: (color, theme) =>
+    Object.assign(document.documentElement.style, { backgroundColor: color, colorScheme: theme }),
+};

@@ -1,0 +1,4 @@
+export * from './DeviceService';
+export * from './HostService';
+export * from './MemoryService';
+export * from './useDialogFocus';

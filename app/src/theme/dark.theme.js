@@ -1,0 +1,17 @@
+import { common } from './common.theme';
+
+export const dark = {
+  ...common,
+  $theme: 'dark',
+
+  $colorBase: '#000000',
+  $colorBorder: '#222222',
+  $colorRule: '#3A3A3A',
+  $colorContent: '#FFFFFF',
+  $colorContentLight: '#999999',
+  $colorError: '#FF8A80',
+  $colorSuccess: '#7EDC96',
+  $colorAdded: '#12301A',
+  $colorRemoved: '#3D1613',
+  $colorVeil: 'rgba(0, 0, 0, 0.72)',
+};

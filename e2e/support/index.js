@@ -1,0 +1,56 @@
+import { after, afterEach, before } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { launchBrowser } from './browser.js';
+import { openDevice } from './device.js';
+import { startServer } from '../../server/__tests__/harness.js';
+
+export { DESKTOP, PHONE, SMALL_PHONE } from './browser.js';
+export { PASSWORD } from '../../server/__tests__/harness.js';
+
+const POLL_MS = 100;
+const PATIENCE_MS = 30_000;
+
+/**
+ * Gives a test file the real server and Chromium. MDVAULT_WEB names the web build, which is app/dist otherwise.
+ * `stage.device({ account, path, ...contextOptions })` opens a profile. After each test its devices are closed, and
+ * their consoles must have stayed clean.
+ * @param {Record<string, string>} [env] the server's settings
+ */
+export const setStage = (env = {}) => {
+  const devices = [];
+  const stage = {
+    async device(options) {
+      devices.push(await openDevice(stage.browser, stage.server, options));
+      return devices.at(-1);
+    },
+  };
+
+  before(async () => {
+    const { MDVAULT_WEB } = process.env;
+    [stage.server, stage.browser] = await Promise.all([
+      startServer({ ...(MDVAULT_WEB && { MDVAULT_WEB }), ...env }),
+      launchBrowser(),
+    ]);
+  });
+  afterEach(() => Promise.all(devices.splice(0).map((device) => device.close())));
+  after(async () => {
+    await stage.browser?.close();
+    await stage.server?.close();
+  });
+
+  return stage;
+};
+
+/** Repeats `check` until its assertions hold, and gives its result. */
+export const eventually = async (check) => {
+  const deadline = Date.now() + PATIENCE_MS;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await sleep(POLL_MS);
+    }
+  }
+};
