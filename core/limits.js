@@ -1,0 +1,21 @@
+const MIB = 1024 * 1024;
+
+export const LIMITS = {
+  noteBytes: 5 * MIB,
+  fileBytes: 50 * MIB,
+  importBytes: 2048 * MIB,
+  importEntries: 100_000,
+  pathBytes: 1024,
+  pathLevels: 64,
+  queryLength: 1000,
+  vaultNameLength: 80,
+  passwordMinLength: 8,
+  passwordMaxLength: 256,
+  versionsPerNote: 100,
+  trashDays: 30,
+};
+
+export const PLANS = {
+  free: { documents: 500, chatMessagesPerDay: 20, semanticSearch: false },
+  pro: { documents: Infinity, chatMessagesPerDay: 200, semanticSearch: true },
+};
