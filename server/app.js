@@ -1,0 +1,57 @@
+import autoload from '@fastify/autoload';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import Fastify, { LogController } from 'fastify';
+
+import { guardRoutes } from './access.js';
+import { openDatabase } from './database/open.js';
+import { handleErrors } from './errors.js';
+import { createJobs } from './jobs/jobs.js';
+import { readRequests } from './requests.js';
+import { createThrottle } from './throttle.js';
+import { LIMITS } from '../core/limits.js';
+
+const SOCKET_MESSAGE_BYTES = 4 * LIMITS.noteBytes;
+
+const features = (file) => ({
+  dir: import.meta.dirname,
+  dirNameRoutePrefix: false,
+  indexPattern: /^$/,
+  matchFilter: (path) => path.endsWith(`/${file}`),
+  maxDepth: 1,
+});
+
+/**
+ * Builds the server without listening. Each feature folder adds its services in `plugin.js` and its routes in
+ * `routes.js`.
+ * @param {object} settings from `readSettings`
+ * @param {{ now?: () => number }} [options] the clock, in milliseconds
+ */
+export const buildServer = async (settings, { now = Date.now } = {}) => {
+  const app = Fastify({
+    logger: { level: settings.logLevel },
+    logController: new LogController({ disableRequestLogging: true }),
+  });
+  const { db, notices, close } = await openDatabase(settings, app.log);
+
+  app.decorate('settings', settings);
+  app.decorate('db', db);
+  app.decorate('notices', notices);
+  app.decorate('now', now);
+  app.decorate('timestamp', (aheadMs = 0) => new Date(now() + aheadMs).toISOString());
+  app.decorate('jobs', createJobs(app));
+  app.decorate('throttle', createThrottle(app));
+  // Close hooks run last to first, so every feature stops before the database does.
+  app.addHook('onClose', close);
+  app.addHook('onReady', app.jobs.start);
+  app.addHook('preClose', app.jobs.stop);
+
+  readRequests(app);
+  handleErrors(app);
+  await app.register(swagger, { openapi: { info: { title: 'Markdown Vault', version: '1.0.0' } } });
+  await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });
+  guardRoutes(app);
+  await app.register(autoload, features('plugin.js'));
+  await app.register(autoload, features('routes.js'));
+  return app;
+};

@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+
+import { createNotices } from './notices.js';
+
+const CHANNEL = 'mdvault';
+const RELISTEN_MS = 1000;
+
+export const openPostgres = async (connectionString, log) => {
+  const report = (error) => log.warn(`PostgreSQL: ${error.message}`);
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, types }).on('error', report);
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+
+  const origin = randomUUID();
+  const notices = createNotices((topic, payload) =>
+    pool.query('select pg_notify($1, $2)', [CHANNEL, JSON.stringify({ origin, topic, payload })]).catch(report),
+  );
+
+  let listener;
+  let retry;
+  const listen = async () => {
+    listener = new pg.Client({ connectionString });
+    listener.on('error', report);
+    listener.on('end', () => {
+      retry = setTimeout(() => listen().catch(report), RELISTEN_MS).unref();
+    });
+    listener.on('notification', ({ payload }) => {
+      const notice = JSON.parse(payload);
+      if (notice.origin !== origin) notices.deliver(notice.topic, notice.payload);
+    });
+    await listener.connect();
+    await listener.query(`listen ${CHANNEL}`);
+  };
+  await listen();
+
+  const close = async () => {
+    clearTimeout(retry);
+    await listener.removeAllListeners('end').end();
+    await db.destroy();
+  };
+  // Keys sort by their bytes, as in SQLite, so that a folder's contents are one range.
+  return { db, notices, types: { bytes: 'bytea', key: sql`text collate "C"` }, close };
+};

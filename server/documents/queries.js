@@ -1,0 +1,39 @@
+import { foldName } from '../../core/paths.js';
+
+export const entriesOf = (db, vaultId) =>
+  db.selectFrom('entries').selectAll('entries').where('entries.vaultId', '=', vaultId);
+
+export const liveEntries = (db, vaultId) => entriesOf(db, vaultId).where('pathKey', 'is not', null);
+
+/** Narrows a query of entries to what a folder holds, at any depth. `0` is the character after `/`. */
+export const inside = (query, folder) =>
+  folder ? query.where('pathKey', '>', `${foldName(folder)}/`).where('pathKey', '<', `${foldName(folder)}0`) : query;
+
+/** Adds each entry's current `bytes`. */
+export const withBytes = (query) =>
+  query
+    .leftJoin('contents', (join) =>
+      join.onRef('contents.entryId', '=', 'entries.id').onRef('contents.etag', '=', 'entries.etag'),
+    )
+    .select('contents.bytes');
+
+/** An entry with its `bytes`, live or not. */
+export const readEntry = (db, id) =>
+  withBytes(db.selectFrom('entries').selectAll('entries')).where('entries.id', '=', id).executeTakeFirst();
+
+/** The bytes of an entry's current text, or of one of its versions. */
+export const readBytes = async (db, entryId, etag) => {
+  const query = db.selectFrom('contents').select('bytes').where('entryId', '=', entryId).where('etag', '=', etag);
+  return (await query.executeTakeFirst())?.bytes;
+};
+
+/** Takes the vault's row lock, which orders all writes to it, and gives the row. */
+export const lockVault = (trx, vaultId) => lockRow(trx, 'vaults', vaultId);
+
+export const lockRow = (trx, table, id) =>
+  trx
+    .updateTable(table)
+    .set((eb) => ({ createdAt: eb.ref('createdAt') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();

@@ -1,0 +1,2 @@
+export { buildServer } from './app.js';
+export { readSettings } from './settings.js';
