@@ -1,7 +1,7 @@
 const MAX_LENGTH = 256;
 const WORD = String.raw`\p{L}\p{N}\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}`;
 // Accents, skin tones, joiners and the letters of regional flags only continue a character.
-const CONTINUATION = String.raw`\p{M}\u{1f3fb}-\u{1f3ff}\u200c\u200d\u{e0020}-\u{e007f}`;
+const CONTINUATION = String.raw`\p{M}\p{Emoji_Modifier}\u200c-\u200d\u{e0020}-\u{e007f}`;
 const TAG = new RegExp(`#([${WORD}_-][${WORD}${CONTINUATION}_/-]{0,${MAX_LENGTH}})`, 'uy');
 const HAS_WORD = new RegExp(`[${WORD}]`, 'u');
 const NUMBER = /^\p{Nd}+$/u;

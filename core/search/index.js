@@ -1,0 +1,7 @@
+export { foldText } from './fold.js';
+export { hasPhrases } from './matches.js';
+export { parseQuery, passesFilters } from './query.js';
+export { rankNotes } from './rank.js';
+export { searchNotes } from './results.js';
+export { snippetOf } from './snippet.js';
+export { countTerms, countTermsInSteps, termsOf } from './terms.js';
