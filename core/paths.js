@@ -81,11 +81,17 @@ export const checkNotePath = (path) => {
   throw new VaultError(400, 'invalid_path', fault);
 };
 
-/** `a.md` gives `a (conflict).md`, then `a (conflict 2).md`. A path near the length limit is shortened to fit. */
-export const conflictPath = (path, n = 1) => {
+/** Adds to a name before its extension. A path near the length limit is shortened to fit. */
+const withSuffix = (path, suffix) => {
   const extension = nameOf(path).match(EXTENSION)?.[0] ?? '';
-  const ending = ` (conflict${n > 1 ? ` ${n}` : ''})${extension}`;
+  const ending = suffix + extension;
   const characters = [...path.slice(0, path.length - extension.length)];
   while (characters.length > 0 && byteLength(characters.join('') + ending) > LIMITS.pathBytes) characters.pop();
   return characters.join('') + ending;
 };
+
+/** `a.md` gives `a (conflict).md`, then `a (conflict 2).md`. */
+export const conflictPath = (path, n = 1) => withSuffix(path, n > 1 ? ` (conflict ${n})` : ' (conflict)');
+
+/** `a.md` gives itself, then `a 2.md`. */
+export const numberedPath = (path, n = 1) => (n > 1 ? withSuffix(path, ` ${n}`) : path);
