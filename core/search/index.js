@@ -4,4 +4,4 @@ export { parseQuery, passesFilters } from './query.js';
 export { rankNotes } from './rank.js';
 export { searchNotes } from './results.js';
 export { snippetOf } from './snippet.js';
-export { countTerms, countTermsInSteps, termsOf } from './terms.js';
+export { countTerms, countTermsInSteps, TERMS_VERSION, termsOf } from './terms.js';

@@ -7,6 +7,9 @@ import { endOfRun, KIND, kindAt, kindOf, MAX_WORD_LENGTH, stemWord } from './wor
  * @typedef {'word' | 'character' | 'pair' | 'literal'} TermType
  */
 
+/** Stored indexes hold this, and are built again when it differs. Raise it whenever a text would give other terms. */
+export const TERMS_VERSION = 1;
+
 const TITLE_WEIGHT = 2;
 const MAX_FREQUENCY = 255;
 const PIECE_LENGTH = 32_768;

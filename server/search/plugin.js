@@ -1,0 +1,44 @@
+import { join } from 'node:path';
+
+import plugin from 'fastify-plugin';
+
+import { createIndexFiles } from './files.js';
+import { createIndexer } from './indexer.js';
+import { createKeywords } from './keywords.js';
+
+// Gathers a burst of writes into one batch. A query never waits for it.
+const GATHER_MS = 500;
+const SWEEP_MS = 60 * 60_000;
+
+/** Each server process indexes for itself, so this follows notices and not the job table, which only one would run. */
+export default plugin(
+  async (app) => {
+    const files = createIndexFiles(join(app.settings.dataFolder, 'search'));
+    const indexer = createIndexer(app, files);
+    const keywords = createKeywords(app, files, indexer);
+    app.decorate('keywords', keywords);
+
+    const report = (error) => app.log.error(error.stack);
+    const timers = new Map();
+    const follow = (vaultId) => {
+      timers.delete(vaultId);
+      indexer.catchUp(vaultId).catch(report);
+    };
+    const unsubscribe = app.notices.subscribe('vault', ({ vaultId, deleted }) => {
+      if (deleted) clearTimeout(timers.get(vaultId));
+      if (deleted) follow(vaultId);
+      else if (!timers.has(vaultId)) timers.set(vaultId, setTimeout(follow, GATHER_MS, vaultId).unref());
+    });
+    const sweeper = setInterval(() => keywords.sweep().catch(report), SWEEP_MS).unref();
+
+    app.addHook('onReady', keywords.sweep);
+    app.addHook('onClose', async () => {
+      unsubscribe();
+      clearInterval(sweeper);
+      timers.forEach(clearTimeout);
+      await indexer.close();
+      files.closeAll();
+    });
+  },
+  { name: 'search', dependencies: ['documents'] },
+);
