@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 
 import { ZipArchiveEntry, ZipArchiveOutputStream } from 'compress-commons';
@@ -5,6 +7,8 @@ import { ZipArchiveEntry, ZipArchiveOutputStream } from 'compress-commons';
 import { inBatches } from '../database/chunks.js';
 import { entriesOf, liveEntries, withBytes } from '../documents/queries.js';
 
+// The library deflates each entry in a stream of its own, which costs more than all the rest of an export.
+const STORED = 0;
 const BATCH_BYTES = 2 * 1024 * 1024;
 const BATCH_ENTRIES = 200;
 
@@ -13,6 +17,7 @@ const headerOf = (path, updatedAt, mode) => {
   const header = new ZipArchiveEntry(`/${path}`);
   header.setTime(new Date(updatedAt));
   header.setUnixMode(mode);
+  header.setMethod(STORED);
   return header;
 };
 
@@ -26,7 +31,7 @@ export const exportVault = async (db, vaultId) => {
     .select(['id', 'path', 'size'])
     .orderBy('pathKey')
     .execute();
-  const zip = new ZipArchiveOutputStream({ zlib: { level: 1 } });
+  const zip = new ZipArchiveOutputStream({ highWaterMark: BATCH_BYTES });
   const add = promisify(zip.entry).bind(zip);
 
   const fill = async () => {
@@ -39,9 +44,11 @@ export const exportVault = async (db, vaultId) => {
         if (kind === 'folder') await add(headerOf(`${paths.get(id)}/`, updatedAt, 0o755), Buffer.alloc(0));
         else if (bytes) await add(headerOf(paths.get(id), updatedAt, 0o644), bytes);
       }
+      if (zip.writableNeedDrain) await once(zip, 'drain');
     }
     zip.finish();
   };
   fill().catch((error) => zip.destroy(error));
-  return zip;
+  // Iterating joins the many tiny writes of each header into large ones.
+  return Readable.from(zip, { objectMode: false });
 };

@@ -13,6 +13,8 @@ const UTF8_NAME = 0x800;
 const [STORED, DEFLATED] = [0, 8];
 const [FILE_TYPE, SYMBOLIC_LINK] = [0o170000, 0o120000];
 
+const readLocalHeader = promisify(yauzl.ZipFile.prototype.readLocalFileHeader);
+
 const broken = (cause) => new VaultError(400, 'broken_zip', `This is not a readable zip file: ${cause}`);
 const unreadable = (message) => new VaultError(422, 'unreadable_entry', message);
 
@@ -39,7 +41,7 @@ const unpack = async (zip, fd, entry) => {
   if (((entry.externalFileAttributes >>> 16) & FILE_TYPE) === SYMBOLIC_LINK) throw unreadable('It is a symbolic link.');
   if (![STORED, DEFLATED].includes(compressionMethod)) throw unreadable('It is packed by a method other than Deflate.');
   try {
-    const { fileDataStart } = await promisify(zip.readLocalFileHeader).call(zip, entry, { minimal: true });
+    const { fileDataStart } = await readLocalHeader.call(zip, entry, { minimal: true });
     // Packed data is never much longer than unpacked, whose length has been checked against the limits.
     const packed = Buffer.alloc(Math.min(compressedSize, 2 * uncompressedSize + 1024));
     readSync(fd, packed, 0, packed.length, fileDataStart);

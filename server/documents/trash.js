@@ -1,7 +1,7 @@
 import { NO_OUTLINE } from './outlines.js';
 import { entriesOf, lockVault } from './queries.js';
 import { LIMITS } from '../../core/limits.js';
-import { conflictPath } from '../../core/paths.js';
+import { numberedPath } from '../../core/paths.js';
 import { inChunks } from '../database/chunks.js';
 import { notFound } from '../errors.js';
 
@@ -17,9 +17,7 @@ export const listTrash = (db, vaultId) => inTrash(entriesOf(db, vaultId)).orderB
 export const restoreFromTrash = async (draft, id) => {
   const entry = await draft.byId(id);
   if (!entry) throw notFound('item in the trash');
-  return entry.deletedAt
-    ? draft.revive(entry, await draft.freePath((n) => (n > 1 ? conflictPath(entry.path, n - 1) : entry.path)))
-    : entry;
+  return entry.deletedAt ? draft.revive(entry, await draft.freePath((n) => numberedPath(entry.path, n))) : entry;
 };
 
 /** Erases the text and history of deleted entries. Their rows stay as tombstones, for devices that were away. */
