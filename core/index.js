@@ -6,3 +6,4 @@ export * from './merge.js';
 export * from './paths.js';
 export * from './search/index.js';
 export * from './text.js';
+export * from './account.js';

@@ -1,17 +1,26 @@
 import autoload from '@fastify/autoload';
-import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
 
 import { guardRoutes } from './access.js';
 import { openDatabase } from './database/open.js';
 import { handleErrors } from './errors.js';
+import { followRenewals } from './hosting/certificate.js';
+import { describeApi } from './hosting/description.js';
+import { sendSafeHeaders } from './hosting/headers.js';
+import { guardTransport, transportOptions } from './hosting/transport.js';
 import { createJobs } from './jobs/jobs.js';
 import { readRequests } from './requests.js';
 import { createThrottle } from './throttle.js';
 import { LIMITS } from '../core/limits.js';
 
 const SOCKET_MESSAGE_BYTES = 4 * LIMITS.noteBytes;
+
+// An address can hold a share token, and an error's other fields can quote a note.
+const LOGGED = {
+  req: ({ method, routeOptions }) => ({ method, route: routeOptions?.url }),
+  err: ({ name, stack }) => ({ type: name, stack }),
+};
 
 const features = (file) => ({
   dir: import.meta.dirname,
@@ -29,7 +38,8 @@ const features = (file) => ({
  */
 export const buildServer = async (settings, { now = Date.now } = {}) => {
   const app = Fastify({
-    logger: { level: settings.logLevel },
+    ...transportOptions(settings),
+    logger: { level: settings.logLevel, serializers: LOGGED, stream: process.stderr },
     logController: new LogController({ disableRequestLogging: true }),
   });
   const { db, notices, close } = await openDatabase(settings, app.log);
@@ -48,8 +58,11 @@ export const buildServer = async (settings, { now = Date.now } = {}) => {
 
   readRequests(app);
   handleErrors(app);
-  await app.register(swagger, { openapi: { info: { title: 'Markdown Vault', version: '1.0.0' } } });
+  if (settings.certificateFile) followRenewals(app);
+  await describeApi(app);
   await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });
+  await sendSafeHeaders(app);
+  guardTransport(app);
   guardRoutes(app);
   await app.register(autoload, features('plugin.js'));
   await app.register(autoload, features('routes.js'));

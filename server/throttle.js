@@ -36,23 +36,33 @@ export const createThrottle = (app) => {
     db.deleteFrom('attempts').where('resetAt', '<', app.timestamp()).execute(),
   );
 
+  const spend = async (limits) => {
+    const keys = [];
+    for (const { key, max, windowMs } of limits) {
+      const used = await count(hash('sha256', key), windowMs);
+      keys.push(used.key);
+      if (used.count <= max) continue;
+      await refund(keys);
+      const retryAfter = Math.ceil((Date.parse(used.resetAt) - app.now()) / 1000);
+      const message = `Too many attempts. Try again in ${Math.ceil(retryAfter / 60)} min.`;
+      throw new VaultError(429, 'too_many_attempts', message, { retryAfter });
+    }
+    return keys;
+  };
+
   return {
+    /**
+     * Counts one use of each limit, or throws 429 if one is used up.
+     * @param {{ key: string, max: number, windowMs: number }[]} limits
+     */
+    spend,
+
     /**
      * Runs `attempt` unless one of the limits is used up. It is counted first, so that parallel guesses cannot slip
      * past, and given back unless it throws.
-     * @param {{ key: string, max: number, windowMs: number }[]} limits
      */
     async guard(limits, attempt) {
-      const keys = [];
-      for (const { key, max, windowMs } of limits) {
-        const used = await count(hash('sha256', key), windowMs);
-        keys.push(used.key);
-        if (used.count <= max) continue;
-        await refund(keys);
-        const retryAfter = Math.ceil((Date.parse(used.resetAt) - app.now()) / 1000);
-        const message = `Too many attempts. Try again in ${Math.ceil(retryAfter / 60)} min.`;
-        throw new VaultError(429, 'too_many_attempts', message, { retryAfter });
-      }
+      const keys = await spend(limits);
       const result = await attempt();
       await refund(keys);
       return result;

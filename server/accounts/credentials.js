@@ -55,6 +55,16 @@ export const createCredentials = (app) => {
       return { user, credential: { id, kind, sessionId, expiresAt }, actor };
     },
 
+    /** The user's API tokens or app passwords, newest first. */
+    list: (userId, kind) =>
+      db
+        .selectFrom('credentials')
+        .select(['id', 'label', 'createdAt', 'lastUsedAt'])
+        .where('userId', '=', userId)
+        .where('kind', '=', kind)
+        .orderBy('createdAt', 'desc')
+        .execute(),
+
     /** Revokes one of the user's credentials. The `revoked` notice lets open sockets check theirs. */
     async revoke(userId, id) {
       const query = db.deleteFrom('credentials').where('userId', '=', userId).where('id', '=', id);

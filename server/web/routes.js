@@ -1,6 +1,19 @@
 import serveFiles from '@fastify/static';
 
 const HASHED = /[.-][0-9a-f]{32}\b/;
+const LOOPBACK_SERVERS = ['http', 'ws'].flatMap((scheme) => [`${scheme}://localhost:*`, `${scheme}://127.0.0.1:*`]);
+// Only the app's own scripts run. It may talk to any server that the user names, and show an image that they ask for.
+const POLICY = [
+  "default-src 'self'",
+  `connect-src 'self' https: wss: blob: data: ${LOOPBACK_SERVERS.join(' ')}`,
+  `img-src 'self' https: blob: data: ${LOOPBACK_SERVERS.join(' ')}`,
+  "style-src 'self' 'unsafe-inline'",
+  "font-src 'self' data:",
+  "object-src 'none'",
+  "base-uri 'none'",
+  "form-action 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
 const page = { config: { access: 'public' }, schema: { hide: true } };
 
 /** The app's web build. Its pages live under /app/, where no API path does. */
@@ -16,6 +29,7 @@ export default async (app) => {
   app.get('/app', page, (_request, reply) => reply.redirect('app/'));
   app.get('/app/*', page, ({ params }, reply) => {
     const file = /\.\w+$/.test(params['*']) ? params['*'] : 'index.html';
+    reply.header('content-security-policy', POLICY);
     return reply.sendFile(file, HASHED.test(file) ? { immutable: true, maxAge: '1y' } : { maxAge: 0 });
   });
 };

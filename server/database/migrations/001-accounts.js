@@ -32,6 +32,20 @@ export const up = async (db) => {
   await db.schema.createIndex('credentials_session').on('credentials').column('sessionId').execute();
 
   await db.schema
+    .createTable('identities')
+    .addColumn('issuer', 'text', required)
+    .addColumn('subject', 'text', required)
+    .addColumn('userId', 'text', partOf('users'))
+    .addPrimaryKeyConstraint('identities_key', ['issuer', 'subject'])
+    .execute();
+
+  await db.schema
+    .createTable('invites')
+    .addColumn('hash', 'text', primary)
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+
+  await db.schema
     .createTable('attempts')
     .addColumn('key', 'text', primary)
     .addColumn('count', 'integer', required)

@@ -1,0 +1,41 @@
+import { isIP } from 'node:net';
+
+import ipaddr from 'ipaddr.js';
+
+const IPV6_NETWORK_PARTS = 4;
+
+export const LOOPBACK = ['127.0.0.0/8', '::1/128'];
+
+/** Whether `text` is an IP address or a range such as 10.0.0.0/8. */
+export const isRange = (text) => isIP(text.split('/')[0]) > 0 && (!text.includes('/') || ipaddr.isValidCIDR(text));
+
+/** Gives a test of whether an address lies in one of these addresses and ranges. */
+export const withinRanges = (ranges) => {
+  const parsed = ranges.map((range) =>
+    ipaddr.parseCIDR(range.includes('/') ? range : `${range}/${isIP(range) === 4 ? 32 : 128}`),
+  );
+  return (text) => {
+    if (!isIP(text)) return false;
+    const address = ipaddr.process(text);
+    return parsed.some((range) => range[0].kind() === address.kind() && address.match(range));
+  };
+};
+
+const inLoopback = withinRanges(LOOPBACK);
+
+/** Whether an address or a host name means this machine. */
+export const isLoopback = (host = '') =>
+  host === '127.0.0.1' || /(^|\.)localhost$/i.test(host) || inLoopback(host.replace(/^\[|\]$/g, ''));
+
+/** Whether a URL is HTTPS, or plain HTTP that never leaves this machine. */
+export const isSafeUrl = (text) => {
+  const url = URL.parse(text);
+  return url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopback(url.hostname));
+};
+
+/** What limits count a client by. One IPv6 customer has a whole /64 of addresses. */
+export const networkOf = (text) => {
+  if (!isIP(text)) return text;
+  const address = ipaddr.process(text);
+  return address.kind() === 'ipv4' ? address.toString() : address.parts.slice(0, IPV6_NETWORK_PARTS).join(':');
+};
