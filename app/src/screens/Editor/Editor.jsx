@@ -1,0 +1,38 @@
+import PropTypes from 'prop-types';
+import { useCallback, useState } from 'react';
+
+import { OpenNote } from './components';
+import { readForEditing } from './modules/session';
+import { ErrorState, LoadingState, Screen } from '../../components';
+import { useApp, useLoad } from '../../contexts';
+import { WORDS } from '../../modules';
+
+export const Editor = ({ navigation, route: { params } }) => {
+  const { replica } = useApp();
+  const { noteId, vaultId } = params;
+
+  // When the open text moves to another note, as in a conflict, the route follows it and nothing is reopened.
+  const [moved, setMoved] = useState({});
+  const openedId = moved.to === noteId || moved.via === noteId ? moved.from : noteId;
+
+  const read = useCallback(() => readForEditing(replica, vaultId, openedId), [openedId, replica, vaultId]);
+  const { data: note, error, reload } = useLoad(read);
+
+  const handleMove = (id) => {
+    setMoved({ from: openedId, to: id, via: noteId });
+    navigation.setParams({ noteId: id });
+  };
+
+  if (note) return <OpenNote key={openedId} note={note} onMove={handleMove} params={params} />;
+
+  return (
+    <Screen>
+      {error ? <ErrorState error={error} onRetry={reload} title={WORDS.editor.cannotOpen} /> : <LoadingState />}
+    </Screen>
+  );
+};
+
+Editor.propTypes = {
+  navigation: PropTypes.object.isRequired,
+  route: PropTypes.object.isRequired,
+};

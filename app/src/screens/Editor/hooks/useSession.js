@@ -1,0 +1,58 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+
+import { useApp, useDialogs, useToast } from '../../../contexts';
+import { messageOf, WORDS } from '../../../modules';
+import { DeviceService } from '../../../services';
+import { createSession } from '../modules/session';
+
+/**
+ * Keeps a note open for as long as its screen is, and saves at once whenever the user turns away from it.
+ * `surface` is the ref to give the web view, and `onEvent` gets what that reports.
+ */
+export const useSession = ({ note, onEvent, vaultId }) => {
+  const navigation = useNavigation();
+  const { replica } = useApp();
+  const { confirm } = useDialogs();
+  const { toast } = useToast();
+  const surface = useRef();
+  const listener = useRef();
+  listener.current = onEvent;
+
+  const [session] = useState(() =>
+    createSession({
+      // While a phone's web view is loading it has no methods. It asks for the whole note once it has.
+      deliver: (message) => surface.current?.deliver?.(message),
+      note,
+      onEvent: (event) => listener.current(event),
+      replica,
+      vaultId,
+    }),
+  );
+  const state = useSyncExternalStore(session.subscribe, session.getState);
+
+  useEffect(() => {
+    const stops = [session.start(), DeviceService.onLeave(session.save), navigation.addListener('blur', session.save)];
+
+    // The screen is gone by the time this fails, so the toast holds on to the text.
+    const saveAfterLeaving = () =>
+      session.flush().catch((error) => {
+        toast(`${WORDS.editor.status.failed}. ${messageOf(error)}`, { label: WORDS.retry, onPress: saveAfterLeaving });
+      });
+
+    return () => {
+      stops.forEach((stop) => stop());
+      saveAfterLeaving();
+    };
+  }, [navigation, session, toast]);
+
+  usePreventRemove(Boolean(state.error), async ({ data }) => {
+    const mayLeave = await session.flush().then(
+      () => true,
+      () => confirm({ ...WORDS.editor.leave, danger: true }),
+    );
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return { session, state, surface };
+};

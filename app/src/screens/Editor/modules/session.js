@@ -1,0 +1,94 @@
+import { createAnswers } from './answers';
+import { createAutosave } from './autosave';
+import { createHost } from './host';
+import { createLiveLink } from './liveLink';
+import { rescue } from './rescue';
+
+/** Reads a note for the editor, with any typing that a closed page left behind. */
+export const readForEditing = async (replica, vaultId, noteId) => {
+  const vault = replica.vault(vaultId);
+  const read = async () => {
+    await rescue.recover(vault, noteId);
+    return vault.readNote(noteId);
+  };
+
+  // A link or a search result can name a note that has not reached this device yet.
+  return read().catch((error) => (error.status === 404 ? replica.sync().then(read) : Promise.reject(error)));
+};
+
+/**
+ * One open note: its text, its saving and, once it is shared, its live session. Nothing happens until `start`.
+ * The state is `{ id, saving, error, live, people }` together with what the web view reports of itself.
+ */
+export const createSession = ({ deliver, note, onEvent, replica, vaultId }) => {
+  const vault = replica.vault(vaultId);
+  const listeners = new Set();
+  let isStarted = false;
+  let state = { canRedo: false, canUndo: false, id: note.id, isTyping: false, people: [], saving: false };
+
+  const update = (changes) => {
+    if (Object.entries(changes).every(([key, value]) => state[key] === value)) return;
+    state = { ...state, ...changes };
+    listeners.forEach((listener) => listener());
+  };
+
+  const here = () => vault.get(state.id) ?? note;
+
+  const host = createHost({
+    body: note.body,
+    deliver,
+    onEdit: (edits) => (live.binding() ?? autosave).edited(edits),
+    onEvent: (event) => (event.status ? update(event.status) : onEvent(event)),
+    onSelect: (selection) => live.binding()?.selected(selection),
+  });
+  const autosave = createAutosave({ host, note, onChange: update, replica, vault });
+  const live = createLiveLink({
+    autosave,
+    host,
+    onChange: update,
+    onReset: () => isStarted && catchUp(),
+    replica,
+    vaultId,
+  });
+  const answers = createAnswers({ here, replica, textHere: host.text, vaultId });
+
+  const catchUp = () => {
+    if (!live.binding()) autosave.refresh();
+    live.follow(here());
+  };
+
+  const handleReplica = ({ ids, type, vaultId: changedVault }) => {
+    if (type === 'conflict') catchUp();
+    if (type !== 'entries' || changedVault !== vaultId) return;
+    if (!ids || ids.includes(state.id)) catchUp();
+    if (!ids || ids.some((id) => id !== state.id)) host.run('recheckLinks');
+  };
+
+  /** Saves now, and rejects if that fails. The state holds the failure too. */
+  const flush = () => Promise.all([autosave.flush(), live.flush()]);
+
+  return {
+    ask: (question, subject) => answers[question](subject),
+    flush,
+    save: () => flush().catch(() => {}),
+    getState: () => state,
+    host,
+
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    /** Starts following the device's copy. Returns the function that stops. */
+    start: () => {
+      isStarted = true;
+      const stops = [replica.subscribe(handleReplica), rescue.guard(autosave.unsaved), live.leave];
+      if (here().text === note.text) live.follow(here());
+      else catchUp();
+      return () => {
+        isStarted = false;
+        stops.forEach((stop) => stop());
+      };
+    },
+  };
+};

@@ -1,0 +1,2 @@
+export * from './Version';
+export * from './Versions';
