@@ -1,4 +1,7 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+// The TextDecoder on phones knows only UTF-8.
+import '@kayahr/text-encoding/encodings/utf-16be';
+import '@kayahr/text-encoding/encodings/utf-16le';
+import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
 
 import { VaultError } from './errors.js';
 import { LIMITS } from './limits.js';
@@ -8,6 +11,7 @@ const NON_ASCII = /[^\0-\x7f]/;
 const LONE_SURROGATE = /[\ud800-\udfff]/u;
 // UTF-16 without its mark and UTF-32 decode without an error, into letters spaced out by NULs.
 const SPACED_BY_NULS = /^\0{0,3}(?:[^\0]\0{1,3}){3}/;
+const UTF16_BY_MARK = { 0xfffe: 'utf-16le', 0xfeff: 'utf-16be' };
 const MIB = 1024 * 1024;
 
 const notText = (cause) => new VaultError(422, 'unsupported_encoding', `${cause} Save it as UTF-8 and try again.`);
@@ -19,7 +23,7 @@ const notText = (cause) => new VaultError(422, 'unsupported_encoding', `${cause}
  * @throws {VaultError} 422 for any other encoding
  */
 export const decodeText = (bytes) => {
-  const encoding = getBOMEncoding(bytes) ?? 'utf-8';
+  const encoding = UTF16_BY_MARK[bytes[0] * 0x100 + bytes[1]] ?? 'utf-8';
   const decoder = new TextDecoder(encoding, { fatal: true, ignoreBOM: encoding === 'utf-8' });
   let text;
   try {

@@ -13,7 +13,8 @@ const REPEAT_WEIGHT = 0.01;
 const ELLIPSIS = '…';
 const PARAGRAPH_BREAK = /\n\s*?\n/;
 const LINK = /!?\[([^[\]\n]{0,200})\]\([^()\s]{0,500}\)/g;
-const MARKUP = /^[ \t]{0,16}(?:#{1,6} |> ?|[-*+] (?:\[.\] )?)|\*\*|`+|!?\[\[|\]\]|[-|:]{0,2}-{3,}[-|: ]*/gm;
+const MARKUP =
+  /^[ \t]{0,16}(?:#{1,6} |> ?|[-*+] (?:\[.\] )?)|\*\*|`+|\\(?=[_*[\]#|<>])|!?\[\[|\]\]|[-|:]{0,2}-{3,}[-|: ]*/gm;
 
 const whole = (text, index) => (splitsPair(text, index) ? index - 1 : index);
 

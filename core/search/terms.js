@@ -18,7 +18,9 @@ const LITERAL = '=';
 
 const isDigit = (character) => character >= '0' && character <= '9';
 
-const isJoiner = (text, index) => {
+/** Whether the text between two words makes one compound of them. Markdown may escape an underscore. */
+const isJoiner = (text, index, end) => {
+  if (end - index > 1) return end - index === 2 && text.startsWith('\\_', index);
   const character = text[index];
   if (character === '.') return isDigit(text[index - 1]) && isDigit(text[index + 1]);
   return character === '-' || character === '_' || character === "'";
@@ -49,7 +51,7 @@ const scanUnspaced = (text, start, end, visit) => {
 export const scanTerms = (text, visit) => {
   let lastTerm = '';
   let lastStart = 0;
-  let lastEnd = -2;
+  let lastEnd = 0;
 
   for (let start = 0, end; start < text.length; start = end) {
     const code = text.codePointAt(start);
@@ -68,7 +70,7 @@ export const scanTerms = (text, visit) => {
     const suffix = end < text.length && suffixAt(text, end);
     visit(term, 'word', start, end);
     if (suffix) visit(LITERAL + term + suffix, 'literal', start, end + suffix.length);
-    if (start === lastEnd + 1 && isJoiner(text, lastEnd))
+    if (lastEnd > 0 && isJoiner(text, lastEnd, start))
       visit(`${LITERAL}${lastTerm}-${term}`, 'literal', lastStart, end);
     else if (start > 0 && hasLeadingDot(text, start, term)) visit(`${LITERAL}.${term}`, 'literal', start - 1, end);
     lastTerm = term;
