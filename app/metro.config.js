@@ -26,5 +26,9 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = ['app', 'core', 'sdk', 'node_modules'].map((folder) => path.join(ROOT, folder));
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, targetOf(name, platform), platform);
+// A module then runs when it is first used, so a launch does not pay for the Markdown parser or Yjs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

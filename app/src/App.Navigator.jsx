@@ -1,20 +1,20 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { linking, placeToReopen } from './App.linking';
-import { PUBLIC, SHEETS, SIGNED_IN, SIGNED_OUT } from './App.routes';
+import { loadEditor, PUBLIC, SHEETS, SIGNED_IN, SIGNED_OUT } from './App.routes';
 import { style } from './App.style';
 import { VaultTabs } from './App.Tabs';
 import { Boundary, Toast } from './components';
-import { useApp } from './contexts';
+import { useApp, useSyncNews } from './contexts';
 import { settledPlace, WORDS } from './modules';
-import { MemoryService } from './services';
 import { token } from './theme';
 
 const Stack = createNativeStackNavigator();
 
+const QUIET_AFTER_MS = 1500;
 const DOCUMENT_TITLE = { formatter: () => WORDS.appName };
 
 const navigationTheme = (theme) => ({
@@ -34,24 +34,40 @@ const screensOf = (screens) =>
   Object.entries(screens).map(([name, component]) => <Stack.Screen component={component} key={name} name={name} />);
 
 export const Navigator = () => {
-  const { lastPlace, session, theme } = useApp();
-  const place = useRef({ session: session?.refreshToken, state: placeToReopen(lastPlace) });
+  const { lastPlace, memory, session, theme } = useApp();
+  const navigation = useNavigationContainerRef();
+  const place = useRef(placeToReopen(lastPlace));
   const colors = useMemo(() => navigationTheme(theme), [theme]);
 
-  const handleStateChange = (state) => {
-    if (!session || !state) return;
-    place.current = { session: session.refreshToken, state: settledPlace(state) };
-    MemoryService.write('place', place.current.state).catch(() => {});
+  useSyncNews(navigation);
+
+  const handleStateChange = () => {
+    if (!navigation.isReady()) return;
+    place.current = settledPlace(navigation.getRootState());
+    memory?.write('place', place.current);
+
+    const { name, params } = place.current.routes.at(-1);
+    if (name === 'Editor') memory.write('lastNote', { noteId: params.noteId, vaultId: params.vaultId });
   };
+
+  useEffect(() => {
+    if (!session) return undefined;
+    // Fetched in a quiet moment, so that neither the launch nor the first note waits for the editor.
+    const timer = setTimeout(() => loadEditor().catch(() => {}), QUIET_AFTER_MS);
+
+    return () => clearTimeout(timer);
+  }, [session]);
 
   return (
     // Mounted components keep the styles that they were drawn with, so a new theme starts the screens afresh.
     <NavigationContainer
       documentTitle={DOCUMENT_TITLE}
-      initialState={session && place.current.session === session.refreshToken ? place.current.state : undefined}
-      key={`${theme} ${session?.user.id}`}
+      initialState={place.current}
+      key={theme}
       linking={linking}
+      onReady={handleStateChange}
       onStateChange={handleStateChange}
+      ref={navigation}
       theme={colors}
     >
       <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />

@@ -2,10 +2,16 @@ import { useFonts } from 'expo-font';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Navigator } from './App.Navigator';
+import { ErrorState } from './components';
 import { AppProvider, NoticeProvider } from './contexts';
+import { WORDS } from './modules';
+import { HostService } from './services';
 import { applyTheme, FONTS } from './theme';
 
 applyTheme('light');
+HostService.keepForOffline();
+
+const renderFailure = ({ error, retry }) => <ErrorState error={error} onRetry={retry} title={WORDS.sync.cannotOpen} />;
 
 export const App = () => {
   // With a font missing, the system's own is better than no notes.
@@ -14,7 +20,7 @@ export const App = () => {
   return (
     <SafeAreaProvider>
       <NoticeProvider>
-        <AppProvider>{(fontsLoaded || fontError) && <Navigator />}</AppProvider>
+        <AppProvider renderFailure={renderFailure}>{(fontsLoaded || fontError) && <Navigator />}</AppProvider>
       </NoticeProvider>
     </SafeAreaProvider>
   );

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import axe from 'axe-core';
@@ -43,7 +44,7 @@ export const openDevice = async (browser, server, { account, path = '', ...optio
     radio: control(page, 'radio'),
     tab: control(page, 'tab'),
     text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first(),
-    /** A list row or card, by the start of its text. */
+    /** A list row or card, by one of its lines. */
     row: (title) => page.getByRole('button').filter({ has: page.getByText(title, { exact: true }), visible: true }),
 
     /** Opens one of the app's pages, such as `vaults/<id>/notes/<id>`. */
@@ -53,6 +54,29 @@ export const openDevice = async (browser, server, { account, path = '', ...optio
     installed: () => page.waitForFunction(() => navigator.serviceWorker.controller),
 
     setOffline: (offline) => context.setOffline(offline),
+
+    /** Chooses a row of the sheet that is open, and waits for that sheet to go. */
+    async choose(name) {
+      const option = page.getByRole('dialog').getByRole('button', { name }).first();
+      const element = await option.elementHandle();
+      await element.click();
+      await element.waitForElementState('hidden');
+    },
+
+    /** Runs `start`, and gives the file that it downloads. */
+    async download(start) {
+      const [file] = await Promise.all([page.waitForEvent('download'), start()]);
+      return { bytes: await readFile(await file.path()), name: file.suggestedFilename() };
+    },
+
+    /** Presses a button that opens the file picker, and picks `files`: an object of names and contents. */
+    async pickFiles(button, files) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), device.button(button).click()]);
+      const mimeType = 'application/octet-stream';
+      await chooser.setFiles(
+        Object.entries(files).map(([name, data]) => ({ buffer: Buffer.from(data), mimeType, name })),
+      );
+    },
 
     /** Creates an account through the form. */
     async signUp(email, password) {

@@ -6,6 +6,7 @@ import { openDevice } from './device.js';
 import { startServer } from '../../server/__tests__/harness.js';
 
 export { DESKTOP, PHONE, SMALL_PHONE } from './browser.js';
+export { seedVault, textsOf } from './vault.js';
 export { PASSWORD } from '../../server/__tests__/harness.js';
 
 const POLL_MS = 100;

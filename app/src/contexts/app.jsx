@@ -1,14 +1,62 @@
 import PropTypes from 'prop-types';
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, Fragment, useContext, useEffect, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { useAccount } from './useAccount';
+import { useDeviceMemory } from './useDeviceMemory';
+import { HostService } from '../services';
+import { applyTheme, token } from '../theme';
 
 export const AppContext = createContext();
 
-export const AppProvider = ({ children }) => {
-  const value = useMemo(() => ({ theme: 'light' }), []);
+const useTheme = (choice) => {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = choice === 'system' ? system : choice;
 
-  return <AppContext value={value}>{children}</AppContext>;
+  // Styles must be recomputed before the children draw, which an effect would be too late for.
+  useMemo(() => applyTheme(theme), [theme]);
+  useEffect(() => {
+    HostService.paintBackdrop(token('$colorBase'), theme);
+  }, [theme]);
+
+  return theme;
 };
 
-AppProvider.propTypes = { children: PropTypes.node };
+/** Shows its children once the stored session and its notes are open, afresh for each account. */
+export const AppProvider = ({ children, renderFailure }) => {
+  const { actions, session, settings } = useDeviceMemory();
+  const { account, error, retry } = useAccount(session, actions);
+  const theme = useTheme(settings?.theme ?? 'system');
 
+  const value = useMemo(
+    () => ({
+      ...account,
+      changeSettings: actions.changeSettings,
+      session,
+      settings,
+      setUser: (user) => actions.updateSession(session, { user }),
+      startSession: actions.startSession,
+      theme,
+      user: session?.user,
+    }),
+    [account, actions, session, settings, theme],
+  );
+
+  if (error) return renderFailure({ error, retry });
+  if (!settings || (session && !account)) return null;
+
+  return (
+    <AppContext value={value}>
+      <Fragment key={session?.refreshToken}>{children}</Fragment>
+    </AppContext>
+  );
+};
+
+AppProvider.propTypes = { children: PropTypes.node, renderFailure: PropTypes.func.isRequired };
+
+/**
+ * `theme`, `settings`, `changeSettings(changes)` and `startSession({ server, accessToken, refreshToken, user })`.
+ * When signed in, also `session`, `user`, `client`, `replica`, `memory`, `setUser(user)` and `signOut()`, which erases
+ * the account's notes from this device.
+ */
 export const useApp = () => useContext(AppContext);

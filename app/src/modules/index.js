@@ -1,5 +1,7 @@
+export * from './entries';
 export * from './format';
 export * from './glyphs';
 export * from './messageOf';
 export * from './places';
+export * from './syncNews';
 export * from './wording';

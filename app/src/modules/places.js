@@ -24,7 +24,7 @@ export const settledPlace = ({ routes }) => {
 /** The app's own path for a link: one of its pages, or a server's share link or profile page. */
 export const appPathOf = (link) => {
   const [, server, shareToken, handle] = SERVER_PAGE.exec(link) ?? [];
-  if (server)
+  if (server && !server.endsWith('/app'))
     return `/${shareToken ? `shared/${shareToken}` : `profile/${handle}`}?server=${encodeURIComponent(server)}`;
 
   return link

@@ -8,5 +8,8 @@ export const HostService = {
   /** A phone has the whole app installed already. */
   keepForOffline: () => {},
 
+  /** A phone runs one copy of the app. */
+  onOtherWindow: () => () => {},
+
   paintBackdrop: (color) => setBackgroundColorAsync(color),
 };

@@ -10,6 +10,13 @@ export const HostService = {
     navigator.storage?.persist().catch(() => {});
   },
 
+  /** Tells when another tab changes the session or the settings. */
+  onOtherWindow: (listener) => {
+    window.addEventListener('storage', listener);
+
+    return () => window.removeEventListener('storage', listener);
+  },
+
   paintBackdrop: (color, theme) =>
     Object.assign(document.documentElement.style, { backgroundColor: color, colorScheme: theme }),
 };

@@ -1,4 +1,6 @@
 export * from './DeviceService';
+export * from './FileService';
 export * from './HostService';
 export * from './MemoryService';
+export * from './ServerService';
 export * from './useDialogFocus';

@@ -1,2 +1,3 @@
 export * from './fonts';
 export * from './themes';
+export * from './people';

@@ -1,1 +1,133 @@
-export const vaults = {};
+import { LIMITS, PLANS } from 'markdown-vault/core/limits.js';
+
+import { countOf, formatBytes, formatNumber } from '../format';
+
+const notes = (count) => countOf(count, 'note');
+
+export const vaults = {
+  vaults: {
+    title: 'My vaults',
+    create: 'New vault',
+    createFirst: 'Create a vault',
+    name: 'Vault name',
+    rename: 'Rename vault',
+    delete: 'Delete vault',
+    deleteQuestion: (name, count) => ({
+      title: `Delete “${name}”?`,
+      message: `Its ${notes(count)}, with all history and attachments, will be erased from the server and from every device. This cannot be undone.`,
+      label: 'Type the vault’s name to confirm',
+      action: 'Delete vault',
+    }),
+    deleted: (name) => `“${name}” was deleted.`,
+    noteCount: notes,
+    emptyTitle: 'Create your first vault',
+    emptyCaption: 'A vault is a folder of Markdown notes. It stays on this device and syncs with your server.',
+    fetching: 'Fetching your vaults',
+    unreachable: 'Your vaults have not been fetched yet',
+    newNoteCaption: (name) => `Start writing in ${name}`,
+    lastOpened: 'Last opened',
+    importCaption: 'Bring Markdown files or a zip',
+    shared: 'Shared with me',
+    sharedBy: (name, role) => `${name} · ${role === 'edit' ? 'You can edit' : 'You can read'}`,
+    proLabel: 'Go Pro',
+    proTitle: 'Find a note by what it means',
+    proCaption: 'Ask in your own words, keep unlimited notes, and chat more with your vault.',
+    missingTitle: 'This vault is not here',
+    missingCaption: 'It was deleted, or it belongs to another account.',
+  },
+
+  notes: {
+    find: 'Find a note',
+    newNote: 'New note',
+    newNoteHere: 'New note here',
+    newFolder: 'New folder',
+    newFolderHere: 'New folder here',
+    untitled: 'Untitled',
+    name: 'Name',
+    folderName: 'Folder name',
+    recent: 'Recent',
+    all: 'All notes',
+    tags: 'Tags',
+    tagged: (tag, count) => `${notes(count)} tagged #${tag}`,
+    searchText: (query) => `Search for “${query}”`,
+    searchTextCaption: 'In the text of every note',
+    createNamed: (name) => `Create “${name}”`,
+    createNamedCaption: 'A new note with this name',
+    folderLabel: (name, count) => `${name}, ${notes(count)}`,
+    emptyTitle: 'Write your first note',
+    emptyCaption: 'Or bring the ones you have. Folders, links and tags come with them.',
+    renameTitle: { file: 'Rename file', folder: 'Rename folder', note: 'Rename note' },
+    move: 'Move',
+    moveTitle: (name) => `Move “${name}” to`,
+    findFolder: 'Find a folder',
+    topFolder: 'Top of the vault',
+    noFolder: 'No other folder',
+    noFolderCaption: 'Make one with New folder, on the Notes tab.',
+    saveFile: 'Save a copy',
+    taken: (name) => `“${name}” already exists in that folder. Choose another name.`,
+    rewriteQuestion: (count) => ({
+      title: 'Update links?',
+      message: `${notes(count)} ${count === 1 ? 'links' : 'link'} here. Links that would break can be pointed at the new place, keeping their aliases and headings.`,
+      action: 'Update links',
+      cancel: 'Leave them as they are',
+    }),
+    rewritten: (count) => `Links updated in ${notes(count)}.`,
+    deleteFolderQuestion: (name, count) => ({
+      title: `Delete “${name}”?`,
+      message: `The folder and its ${notes(count)} will stay in the trash for ${LIMITS.trashDays} days.`,
+      action: 'Delete folder',
+    }),
+    trashed: (name) => `“${name}” moved to the trash.`,
+    limitReached: `The Free plan holds ${PLANS.free.documents} notes. You can still edit, sync and export them.`,
+    seePro: 'See Pro',
+  },
+
+  trash: {
+    title: 'Trash',
+    caption: `Deleted notes stay here for ${LIMITS.trashDays} days.`,
+    emptyTitle: 'The trash is empty',
+    restore: 'Restore',
+    restoreNamed: (name) => `Restore ${name}`,
+    restored: (path) => `Restored to “${path}”.`,
+  },
+
+  importing: {
+    title: 'Import notes',
+    intro: 'Nothing is overwritten, and importing twice makes no duplicates.',
+    files: 'Markdown or text files',
+    filesCaption: 'Any number of .md and .txt files. This works offline.',
+    zip: 'A zip of a folder',
+    zipCaption: 'Keeps folders, dates and attachments. This needs the server.',
+    choose: 'Choose files',
+    chooseMore: 'Import more',
+    working: (name) => `Importing ${name}`,
+    arrived: (count) => `${notes(count)} so far`,
+    sending: 'Sending it to the server',
+    details: 'Details',
+    summary: ({ files, imported, skipped, unchanged }) =>
+      [
+        `Imported ${notes(imported)}${files > 0 ? ` and ${countOf(files, 'attachment')}` : ''}.`,
+        unchanged > 0 && `${formatNumber(unchanged)} ${unchanged === 1 ? 'was' : 'were'} already here.`,
+        skipped.length > 0 && `${formatNumber(skipped.length)} skipped.`,
+      ]
+        .filter(Boolean)
+        .join(' '),
+    noteTooLarge: `A note can hold at most ${formatBytes(LIMITS.noteBytes)}. Split it in two.`,
+    zipTooLarge: `A zip can be at most ${formatBytes(LIMITS.importBytes)}. Import it in parts.`,
+    skipped: 'What was skipped',
+    notNote: 'Only .md, .txt and .zip files can be picked. Put attachments in a zip with their notes.',
+    differs: 'A different note already has this name, and was kept.',
+    zipOffline: 'A zip is unpacked by the server, which cannot be reached. Try again when you are online.',
+  },
+
+  exporting: {
+    title: 'Export as a zip',
+    changesFile: 'Unsent changes',
+    progress: (count) => `Exporting: ${notes(count)} so far`,
+    finished: (count) => `Exported ${notes(count)}.`,
+    incomplete: (count, missing) =>
+      `Exported ${notes(count)}, without ${countOf(missing, 'attachment')} that only the server has. Export again when online.`,
+    stillDownloading: 'This vault is still downloading. Export it when that has finished.',
+    tooLarge: 'The app exports up to 65,535 files or 4 GB. Export this vault with the mdvault command.',
+  },
+};

@@ -10,12 +10,12 @@ export const Menu = () => {
     <Sheet title={question.title}>
       {Boolean(question.message) && <Text color="muted">{question.message}</Text>}
       <View>
-        {question.options.filter(Boolean).map((option) => (
+        {question.options.filter(Boolean).map((option, index) => (
           <Row
             caption={option.caption}
             danger={option.danger}
             icon={option.icon}
-            key={option.label}
+            key={index}
             onPress={() => answer(option)}
             title={option.label}
           />

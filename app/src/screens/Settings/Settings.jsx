@@ -1,0 +1,87 @@
+import PropTypes from 'prop-types';
+
+import { useSignOut } from './modules/useSignOut';
+import { Heading, Row, Screen, Segments } from '../../components';
+import { useApp, useDialogs, useNoteActions, useReplica, useToast } from '../../contexts';
+import { GLYPHS, syncNewsOf, totalNotes, WORDS } from '../../modules';
+
+const THEMES = ['system', 'light', 'dark'].map((value) => ({ label: WORDS.settings.themes[value], value }));
+
+export const Settings = ({ navigation }) => {
+  const { changeSettings, session, settings, user } = useApp();
+  const { menu } = useDialogs();
+  const { exportVault } = useNoteActions();
+  const { toast } = useToast();
+  const conflicts = useReplica((replica) => replica.conflicts);
+  const status = useReplica((replica) => replica.status);
+  const vaults = useReplica((replica) => replica.vaults);
+  const handleSignOut = useSignOut();
+
+  const goTo = (route) => () => navigation.navigate(route);
+
+  const handleExport = () => {
+    if (vaults.length === 0) return toast(WORDS.settings.noVault);
+    if (vaults.length === 1) return exportVault(vaults[0].id);
+    const options = vaults.map(({ id, name, noteCount }) => ({
+      caption: WORDS.vaults.noteCount(noteCount),
+      icon: GLYPHS.vault,
+      label: name,
+      onPress: () => exportVault(id),
+    }));
+
+    return menu({ options, title: WORDS.settings.whichVault });
+  };
+
+  return (
+    <Screen>
+      <Heading level={1}>{WORDS.settings.title}</Heading>
+
+      <Heading level={3}>{WORDS.settings.general}</Heading>
+      <Row
+        caption={WORDS.settings.planCaption[user.plan](totalNotes(vaults))}
+        icon={GLYPHS.pro}
+        onPress={goTo('Upgrade')}
+        tile
+        title={WORDS.settings.plan[user.plan]}
+      />
+      <Row caption={user.email} icon={GLYPHS.account} onPress={goTo('Account')} tile title={WORDS.settings.account} />
+      <Row
+        caption={WORDS.settings.integrationsCaption}
+        icon={GLYPHS.integrations}
+        onPress={goTo('Integrations')}
+        tile
+        title={WORDS.settings.integrations}
+      />
+
+      <Heading level={3}>{WORDS.settings.data}</Heading>
+      <Row
+        caption={syncNewsOf({ conflicts, status, vaults })?.text ?? WORDS.sync.short.synced(status.lastSyncAt)}
+        icon={GLYPHS.syncing}
+        onPress={goTo('Queue')}
+        tile
+        title={WORDS.queue.title}
+      />
+      <Row
+        caption={WORDS.settings.exportCaption}
+        icon={GLYPHS.export}
+        onPress={handleExport}
+        tile
+        title={WORDS.exporting.title}
+      />
+
+      <Heading level={3}>{WORDS.settings.appearance}</Heading>
+      <Segments
+        label={WORDS.settings.theme}
+        onChange={(theme) => changeSettings({ theme })}
+        options={THEMES}
+        value={settings.theme}
+      />
+
+      <Heading level={3}>{WORDS.settings.device}</Heading>
+      <Row caption={session.server} icon={GLYPHS.server} tile title={WORDS.signIn.server} />
+      <Row icon={GLYPHS.signOut} onPress={handleSignOut} tile title={WORDS.settings.signOut} />
+    </Screen>
+  );
+};
+
+Settings.propTypes = { navigation: PropTypes.object.isRequired };

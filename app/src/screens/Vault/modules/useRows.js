@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+
+import { treeRows } from './treeRows';
+import { WORDS } from '../../../modules';
+
+const RECENT_ON_PHONES = 4;
+const RECENT_BESIDE_TREE = 30;
+const MATCHES = 50;
+
+const noteRows = (notes) => notes.map((entry) => ({ entry, key: `note ${entry.id}`, type: 'note' }));
+const heading = (title, extra) => ({ key: `heading ${title}`, title, type: 'heading', ...extra });
+
+const matchRows = (catalog, query) => {
+  const named = catalog.resolve(query);
+
+  return [
+    { key: 'search', query, type: 'search' },
+    ...noteRows(catalog.find(query, MATCHES)),
+    ...(named ? [] : [{ key: 'create', query, type: 'create' }]),
+  ];
+};
+
+/** The Notes tab's rows: `notes` are the matches of a name or tag, or else the recent ones, and `tree` the folders. */
+export const useRows = (view, { open, query, tag, wide }) => {
+  const tree = useMemo(() => treeRows(view.catalog, open), [open, view]);
+
+  const notes = useMemo(() => {
+    const { catalog } = view;
+    if (query) return matchRows(catalog, query);
+    if (tag) {
+      const tagged = catalog.withTag(tag);
+
+      return [heading(WORDS.notes.tagged(tag, tagged.length)), ...noteRows(tagged)];
+    }
+    const recent = catalog.recent(wide ? RECENT_BESIDE_TREE : RECENT_ON_PHONES);
+
+    return recent.length > 0 ? [heading(WORDS.notes.recent), ...noteRows(recent)] : [];
+  }, [query, tag, view, wide]);
+
+  return useMemo(() => {
+    const folders = [heading(WORDS.notes.all, { ofTree: true }), ...tree];
+    const main = wide || query || tag ? notes : [...notes, ...folders];
+
+    return { empty: tree.length === 0, main, side: wide ? folders : undefined };
+  }, [notes, query, tag, tree, wide]);
+};

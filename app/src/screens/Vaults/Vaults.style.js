@@ -1,0 +1,14 @@
+import StyleSheet from 'react-native-extended-stylesheet';
+
+export const style = StyleSheet.create({
+  shortcuts: { flexDirection: 'row', gap: '$spaceS' },
+  shortcut: { flex: 1, justifyContent: 'space-between', minHeight: 104 },
+  label: { gap: 6 },
+  shrink: { flexShrink: 1 },
+  offer: { marginTop: '$spaceM' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
+  cell: { padding: '$spaceXS', width: '50%' },
+  narrowCell: { width: '33.33%' },
+  vault: { flexGrow: 1 },
+  menu: { position: 'absolute', right: '$spaceS', top: 10 },
+});

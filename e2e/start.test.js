@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { eventually, PASSWORD, seedVault, setStage } from './support/index.js';
+
+const stage = setStage();
+
+const signIn = async (device, email, password = PASSWORD) => {
+  await device.field('E-mail').fill(email);
+  await device.field('Password').fill(password);
+  await device.button('Sign in').click();
+};
+
+test('a new account is asked to create its first vault', async () => {
+  const device = await stage.device();
+  await device.heading('Your notes, where you keep them.').waitFor();
+  await device.assertAccessible();
+
+  await device.signUp('owner@example.com', PASSWORD);
+  await device.text('Create your first vault').waitFor();
+  await device.assertAccessible();
+
+  await device.button('Create a vault').click();
+  await device.field('Vault name').fill('Garden');
+  await device.assertAccessible();
+  await device.page.keyboard.press('Enter');
+  await device.text('Write your first note').waitFor();
+  await device.assertAccessible();
+
+  await device.button('Back').click();
+  await device.row('Garden').getByText('0 notes').waitFor();
+  await device.assertAccessible();
+});
+
+test('a wrong password is explained and the form keeps what was typed', async () => {
+  const { account } = await seedVault(stage.server);
+  const device = await stage.device();
+
+  await signIn(device, account.email, 'not the password');
+  await device.page
+    .getByRole('alert')
+    .getByText(/password/i)
+    .waitFor();
+  assert.equal(await device.field('E-mail').inputValue(), account.email);
+
+  await signIn(device, account.email);
+  await device.row('Notes').waitFor();
+});
+
+test('a self-hosted address must be HTTPS and answer, and the managed server never stands in', async () => {
+  const { account } = await seedVault(stage.server);
+  const device = await stage.device();
+  const logins = [];
+  device.page.on('request', (request) => request.url().endsWith('/auth/login') && logins.push(request.url()));
+
+  await device.radio('Self-hosted').click();
+  await device.field('Server address').fill('http://notes.example.com');
+  await signIn(device, account.email);
+  await device.page.getByText('must start with https://').waitFor();
+
+  await device.field('Server address').fill(`${stage.server.url}/nothing-here`);
+  await device.button('Sign in').click();
+  await device.page.getByText('No Markdown Vault server answered').waitFor();
+  assert.deepEqual(logins, []);
+
+  await device.field('Server address').fill(`${stage.server.url}/app/sign-in`);
+  await device.button('Sign in').click();
+  await device.row('Notes').waitFor();
+});
+
+test('a vault is renamed, and deleted only once its name is typed', async () => {
+  const { account } = await seedVault(stage.server, { 'A.md': 'a' });
+  const device = await stage.device({ account });
+
+  await device.button('Actions for Notes').click();
+  await device.choose('Rename vault');
+  await device.field('Vault name').fill('Archive');
+  await device.choose('Rename');
+
+  await device.button('Actions for Archive').click();
+  await device.choose('Delete vault');
+  await device.field('Type the vault’s name to confirm').fill('Archiv');
+  assert.ok(await device.button('Delete vault').isDisabled());
+  await device.field('Type the vault’s name to confirm').fill('Archive');
+  await device.choose('Delete vault');
+
+  await device.text('Create your first vault').waitFor();
+  assert.deepEqual(await account.ok('GET', '/vaults'), []);
+});
+
+test('the app reopens where it was left, in the chosen theme', async () => {
+  const { account } = await seedVault(stage.server, { 'Plans/Spring.md': 'Sow peas' });
+  const device = await stage.device({ account });
+
+  await device.button('Settings').click();
+  await device.assertAccessible();
+  await device.radio('Dark').click();
+  await device.assertAccessible();
+  await device.button('Back').click();
+  await device.row('Notes').click();
+  await device.button('Plans, 1 note').click();
+  await device.button('Spring').click();
+  await device.field('Note text').getByText('Sow peas').waitFor();
+
+  await device.visit();
+  await device.field('Note text').getByText('Sow peas').waitFor();
+  assert.equal(await device.page.evaluate(() => document.documentElement.style.colorScheme), 'dark');
+  await device.button('Back').click();
+  await device.button('Actions for Spring').waitFor();
+  await device.button('Back').click();
+  await device.row('Last opened').getByText('Spring').waitFor();
+});
+
+test('after signing out, the next account finds nothing of the last one on the device', async () => {
+  const first = await seedVault(stage.server, { 'Secret.md': 'Hidden words' }, { name: 'Private' });
+  const second = await seedVault(stage.server, {}, { name: 'Work' });
+  const device = await stage.device({ account: first.account });
+  await device.row('Private').getByText('1 note').waitFor();
+
+  await device.button('Settings').click();
+  await device.button('Sign out').click();
+  await device.choose('Sign out');
+  await signIn(device, second.account.email);
+  await device.row('Work').waitFor();
+
+  const stored = await device.page.evaluate(async () => {
+    const settled = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const contents = [{ ...localStorage }];
+    for (const { name } of await indexedDB.databases()) {
+      const database = await settled(indexedDB.open(name));
+      for (const store of database.objectStoreNames)
+        contents.push(await settled(database.transaction(store).objectStore(store).getAll()));
+    }
+    return JSON.stringify(contents);
+  });
+  assert.match(stored, /Work/);
+  assert.doesNotMatch(stored, /Private|Secret|Hidden words/);
+  await eventually(async () => assert.equal((await first.account.call('GET', '/account')).status, 401));
+});

@@ -1,0 +1,25 @@
+import { unzipSync } from 'fflate';
+
+/** A new account with one vault that holds `notes`, an object of paths and texts. */
+export const seedVault = async (server, notes = {}, { name = 'Notes', plan } = {}) => {
+  const account = await server.signUp({ plan });
+  const vault = await account.addVault(name);
+  const documents = {};
+  for (const [path, body] of Object.entries(notes)) documents[path] = await account.addNote(vault, path, body);
+
+  /** What the server holds now, as an object of paths and texts. */
+  const onServer = async () => {
+    const { bytes } = await account.call('GET', `/vaults/${vault.id}/export`);
+    return textsOf(bytes);
+  };
+
+  return { account, documents, onServer, path: `vaults/${vault.id}`, vault };
+};
+
+/** The files of a zip as an object of paths and texts. */
+export const textsOf = (zip) =>
+  Object.fromEntries(
+    Object.entries(unzipSync(zip))
+      .filter(([path]) => !path.endsWith('/'))
+      .map(([path, bytes]) => [path, Buffer.from(bytes).toString()]),
+  );
