@@ -1,9 +1,4 @@
 #!/usr/bin/env node
-import { program } from 'commander';
+import { run } from './program.js';
 
-program
-  .command('serve')
-  .description('run the server and its web app')
-  .action(async () => (await import('./commands/serve.js')).serve());
-
-await program.parseAsync();
+await run(process.argv);

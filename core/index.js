@@ -7,3 +7,4 @@ export * from './paths.js';
 export * from './search/index.js';
 export * from './text.js';
 export * from './account.js';
+export * from './addresses.js';

@@ -13,6 +13,7 @@ export const operations = {
   deleteVault: { method: 'DELETE', path: '/vaults/:id' },
   deleteWebhook: { method: 'DELETE', path: '/webhooks/:id' },
   eraseFromTrash: { method: 'DELETE', path: '/vaults/:id/trash/:entryId' },
+  exchangeUpdates: { method: 'POST', path: '/documents/:id/live' },
   exportVault: { method: 'GET', path: '/vaults/:id/export' },
   findFork: { method: 'POST', path: '/vaults/:id/changes/fork' },
   getAccount: { method: 'GET', path: '/account' },

@@ -2,7 +2,8 @@ import { isIP } from 'node:net';
 import { availableParallelism, homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 
-import { isLoopback, isRange, isSafeUrl, LOOPBACK } from './hosting/addresses.js';
+import { isRange, LOOPBACK } from './hosting/addresses.js';
+import { isLoopback, isSafeUrl } from '../core/addresses.js';
 import { VaultError } from '../core/errors.js';
 
 const SECRET_KEY_LENGTH = 32;

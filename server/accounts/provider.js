@@ -5,8 +5,8 @@ import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { admit, limitSignUps } from './admission.js';
 import { liveUsers } from './users.js';
 import { accountFaults } from '../../core/account.js';
+import { isSafeUrl } from '../../core/addresses.js';
 import { VaultError } from '../../core/errors.js';
-import { isSafeUrl } from '../hosting/addresses.js';
 
 const TIMEOUT_MS = 10_000;
 const TOKEN_AGE_SECONDS = 10 * 60;

@@ -21,18 +21,6 @@ export const withinRanges = (ranges) => {
   };
 };
 
-const inLoopback = withinRanges(LOOPBACK);
-
-/** Whether an address or a host name means this machine. */
-export const isLoopback = (host = '') =>
-  host === '127.0.0.1' || /(^|\.)localhost$/i.test(host) || inLoopback(host.replace(/^\[|\]$/g, ''));
-
-/** Whether a URL is HTTPS, or plain HTTP that never leaves this machine. */
-export const isSafeUrl = (text) => {
-  const url = URL.parse(text);
-  return url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopback(url.hostname));
-};
-
 /** What limits count a client by. One IPv6 customer has a whole /64 of addresses. */
 export const networkOf = (text) => {
   if (!isIP(text)) return text;

@@ -1,5 +1,6 @@
-import { isLoopback, withinRanges } from './addresses.js';
+import { withinRanges } from './addresses.js';
 import { readCertificate } from './certificate.js';
+import { isLoopback } from '../../core/addresses.js';
 import { VaultError } from '../../core/errors.js';
 import { wrongSetting } from '../settings.js';
 
