@@ -28,8 +28,9 @@ export const purge = async (db, vaultId, ids) => {
       const trashed = () =>
         inTrash(trx.selectFrom('entries').select('id')).where('vaultId', '=', vaultId).where('id', 'in', chunk);
       await trx.deleteFrom('contents').where('entryId', 'in', trashed()).execute();
-      await trx.deleteFrom('versions').where('docId', 'in', trashed()).execute();
-      await trx.deleteFrom('collaborators').where('docId', 'in', trashed()).execute();
+      for (const table of ['versions', 'collaborators', 'liveDocuments', 'shareLinks']) {
+        await trx.deleteFrom(table).where('docId', 'in', trashed()).execute();
+      }
       const tombstone = { etag: null, size: 0, outline: NO_OUTLINE, crdtEpoch: null };
       await trx.updateTable('entries').set(tombstone).where('id', 'in', trashed()).execute();
     });
