@@ -1,9 +1,5 @@
-import { randomBytes } from 'node:crypto';
-
 import { LIMITS } from '../../core/limits.js';
 import { inChunks } from '../database/chunks.js';
-
-export const newCommitId = () => randomBytes(8).toString('hex');
 
 const insert = async (trx, table, rows, onConflict) => {
   for (const chunk of inChunks(rows)) {
@@ -57,9 +53,11 @@ const dropUnheld = async (trx, entries) => {
 };
 
 /** Stores a draft's changes in few statements, and advances the vault's change feed by one for each entry. */
-export const store = async ({ trx, vault, now }, { changed, versions, contents, notesAdded }) => {
-  const commitId = newCommitId();
-  for (const entry of changed.keys()) Object.assign(entry, { seq: (vault.seq += 1), commitId });
+export const store = async ({ trx, vault, now }, { changed, versions, contents, notesAdded }, commitId) => {
+  for (const [entry, before] of changed) {
+    const seq = (vault.seq += 1);
+    Object.assign(entry, { seq, commitId, textSeq: before?.etag === entry.etag ? before.textSeq : seq });
+  }
   const head = { seq: vault.seq, commitId, documentCount: vault.documentCount + notesAdded, updatedAt: now };
   Object.assign(vault, head);
 

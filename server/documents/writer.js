@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { createDraft } from './draft.js';
 import { lockVault } from './queries.js';
 import { store } from './store.js';
@@ -13,6 +15,10 @@ export const createWriter = (app) => {
   const followers = [];
   const settlers = [];
 
+  // The first half names this server process, which tells a device where a restored server's history begins anew.
+  const run = randomBytes(4).toString('hex');
+  const newCommitId = () => run + randomBytes(4).toString('hex');
+
   const settle = async (vaultId) => {
     for (const settler of settlers) await settler(vaultId);
   };
@@ -21,7 +27,7 @@ export const createWriter = (app) => {
     /**
      * Runs `work` on a draft of the vault in one transaction, under the vault's lock, and stores what it changed. If
      * `work` throws, nothing is stored. Prepare content before calling: inside, wait only for the draft and `draft.trx`.
-     * Afterwards the notice `vault` gives `{ vaultId, ownerId, seq }`.
+     * Afterwards the notice `vault` gives `{ vaultId, ownerId, seq, written }`.
      * @param {Actor} actor
      * @param {(draft: ReturnType<typeof createDraft>['draft']) => Promise<T>} work
      * @param {{ settled?: boolean }} [options] `settled` skips `settle`, for the writes that a settler makes itself
@@ -38,10 +44,10 @@ export const createWriter = (app) => {
         const value = await work(draft);
         const { changed } = outcome();
         if (changed.size === 0) return value;
-        await store(draft, outcome());
+        await store(draft, outcome(), newCommitId());
         const changes = [...changed].map(([entry, before]) => ({ entry, before }));
         for (const follow of followers) await follow(draft, changes);
-        notice = { vaultId, ownerId: vault.ownerId, seq: vault.seq };
+        notice = { vaultId, ownerId: vault.ownerId, seq: vault.seq, written: true };
         return value;
       });
       if (notice) app.notices.publish('vault', notice);
@@ -57,5 +63,6 @@ export const createWriter = (app) => {
     /** Calls `settler(vaultId)` before the vault is read or written, to bring in text that was accepted elsewhere. */
     onSettle: (settler) => settlers.push(settler),
     settle,
+    newCommitId,
   };
 };

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { VaultError } from '../../core/errors.js';
 import { ownedVault } from '../access.js';
-import { newCommitId } from '../documents/store.js';
 
 const ERASED_PER_TURN = 200;
 
@@ -27,7 +26,7 @@ export const createVault = async (app, ownerId, { id = randomUUID(), name }) => 
   const vault = await app.db.transaction().execute(async (trx) => {
     const created = await trx
       .insertInto('vaults')
-      .values({ id, ownerId, name: name.trim(), commitId: newCommitId(), createdAt: now, updatedAt: now })
+      .values({ id, ownerId, name: name.trim(), commitId: app.writer.newCommitId(), createdAt: now, updatedAt: now })
       .onConflict((conflict) => conflict.doNothing())
       .returningAll()
       .executeTakeFirst();

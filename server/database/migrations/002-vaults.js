@@ -37,6 +37,8 @@ export const up = async (db, { bytes, key }) => {
     .addColumn('size', 'integer', required)
     .addColumn('seq', 'bigint', required)
     .addColumn('commitId', 'text', required)
+    // The counter at which its bytes last changed.
+    .addColumn('textSeq', 'bigint', required)
     .addColumn('published', 'integer', zero)
     .addColumn('crdtEpoch', 'text')
     .addColumn('createdAt', 'text', required)

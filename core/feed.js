@@ -1,0 +1,17 @@
+/**
+ * A page of the change feed as devices get it: one line of JSON, then each note's text after a separator that the JSON
+ * names. The texts are neither escaped by the server nor parsed by the device.
+ */
+export const FEED_TYPE = 'text/vnd.mdvault.feed';
+
+/** The counter in a cursor, which is `<counter>.<commit id>`. */
+export const seqOf = (cursor) => (cursor ? Number.parseInt(cursor, 10) : 0);
+
+/** The part of a commit id, or of a cursor, that names the server process which made the commit. */
+export const runOf = (cursor) => cursor.slice(-16, -8);
+
+/** How often the server says something on a nudge socket that is otherwise idle. */
+export const FEED_BEAT_MS = 25_000;
+
+/** The most changes that one request may replay. */
+export const FEED_BATCH = 1000;

@@ -1,0 +1,115 @@
+import { enqueue, textsOf } from './outbox.js';
+import { newHead, setHead } from './store.js';
+import { SHARED } from './view.js';
+import { VaultError } from '../../core/errors.js';
+import { outlineNote } from '../../core/markdown/outline.js';
+import { ancestorsOf, checkNotePath, checkPath, folderOf, isNotePath, joinPath, nameOf } from '../../core/paths.js';
+import { byteLength, checkNoteText } from '../../core/text.js';
+
+const orNothing = (list) => (list.length > 0 ? list : undefined);
+
+export const notFound = (what) => new VaultError(404, 'not_found', `There is no such ${what} on this device.`);
+
+/** What a queued change says of a text, apart from its token. */
+export const describeText = (body) => {
+  const { title, tags, aliases, links } = outlineNote(body);
+  const outline = {
+    title: title ?? undefined,
+    tags: orNothing(tags),
+    aliases: orNothing(aliases),
+    links: orNothing(links),
+  };
+  return { size: byteLength(body), outline };
+};
+
+/** A text typed here has a token that names its vault and note, so it can be found even if the queue is lost. */
+export const draftToken = (vaultId, docId, token) => `${vaultId}_${docId}_${token}`;
+
+/** The texts behind some tokens. A missing one is reported, and fetched again by the next sync. */
+export const readTexts = async ({ store }, view, tokens) => {
+  const texts = await store.readBlobs(tokens);
+  if (!texts.includes(undefined)) return texts;
+  view.listing.isDamaged = true;
+  throw new VaultError(
+    500,
+    'storage_unreadable',
+    "A note is missing from this device's storage. Sync to fetch it again.",
+  );
+};
+
+/** In a store update: removes the texts that it leaves unused. `tokens` are those that its rows let go of. */
+export const releaseTexts = ({ store }, next, view, tokens = []) => {
+  const before = store.outbox;
+  next.afterwards(() => {
+    const needed = textsOf(store.outbox);
+    const rowText = (id) => view.listing.rows.get(id)?.text;
+    // A text of the outbox can also be the one that the row of its note, or of that note's conflict copy, holds.
+    for (const { docId } of before.changes) needed.add(rowText(docId));
+    for (const [, id] of store.outbox.aliases) needed.add(rowText(id));
+    for (const { noteId, originalId } of [...before.conflicts, ...store.outbox.conflicts]) {
+      needed.add(rowText(noteId)).add(rowText(originalId));
+    }
+    const isOurs = ({ vaultId }) => vaultId === view.vaultId;
+    const held = textsOf({ changes: before.changes.filter(isOurs), conflicts: before.conflicts.filter(isOurs) });
+    return [...new Set([...held, ...tokens])].filter((token) => token && !needed.has(token));
+  });
+};
+
+/** Checks that an entry may go to `path`, and gives the path with its folders as the vault spells them. */
+export const placeAt = (view, kind, path, ownId) => {
+  (kind === 'note' ? checkNotePath : checkPath)(path);
+  if (kind === 'file' && isNotePath(path)) throw new VaultError(400, 'invalid_path', 'Only a note may end in .md.');
+  const { catalog } = view;
+  const blocker = ancestorsOf(path)
+    .map(catalog.byPath)
+    .find((entry) => entry && entry.kind !== 'folder');
+  const occupant = blocker ?? catalog.byPath(path);
+  if (occupant && occupant.id !== ownId) {
+    throw new VaultError(409, 'path_taken', `There is already a ${occupant.kind} at "${occupant.path}".`);
+  }
+  return joinPath(catalog.byPath(folderOf(path))?.path ?? folderOf(path), nameOf(path));
+};
+
+/** The first of `pathAt(1)`, `pathAt(2)`, … that is free. */
+export const firstFree = (view, pathAt) => {
+  for (let n = 1; ; n += 1) if (!view.catalog.byPath(pathAt(n))) return pathAt(n);
+};
+
+/**
+ * Runs `work(edit)` on a fully loaded vault and queues the changes that it adds, all of them or none.
+ * `edit.add(op, docId, payload, body?)` adds one, and `edit.write(row, body)` an edit of a note.
+ */
+export const editVault = async (context, view, work) => {
+  const { store, newId, timestamp } = context;
+  const { vaultId } = view;
+  await view.load();
+  const result = await context.watchStorage(
+    store.update(async (next) => {
+      const additions = [];
+      const add = (op, docId, payload, body) => {
+        const content = body !== undefined && {
+          ...describeText(checkNoteText(body)),
+          text: next.put(body, draftToken(vaultId, docId, store.newToken())),
+        };
+        const change = { id: newId(), vaultId, docId, op, payload: { ...payload, ...content } };
+        additions.push({ ...change, createdAt: timestamp(), attempts: 0 });
+        return change;
+      };
+      const write = ({ id, path, etag, text }, body) =>
+        add('update', id, { kind: 'note', path, etag, base: text }, body);
+
+      const value = await work({ next, add, write });
+      if (additions.length > 0) {
+        next.outbox = enqueue(next.outbox, additions, next.root.sent);
+        // The vault was deleted elsewhere while its note was open here.
+        if (vaultId !== SHARED && !next.root.vaults[vaultId]) {
+          setHead(next, vaultId, { ...newHead({ id: vaultId, name: view.name ?? '' }), state: 'deleted' });
+        }
+      }
+      releaseTexts(context, next, view);
+      return value;
+    }),
+  );
+  context.requestSync(vaultId);
+  return result;
+};

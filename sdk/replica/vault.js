@@ -1,0 +1,43 @@
+import { createFiles } from './files.js';
+import { createNotes } from './notes.js';
+import { createOrganising } from './organising.js';
+import { entryOf } from './overlay.js';
+import { LIMITS } from '../../core/limits.js';
+
+const TRASH_MS = LIMITS.trashDays * 24 * 60 * 60_000;
+
+/** Whether a deleted row has been in the trash for as long as the server keeps it. */
+export const hasExpired = ({ timestamp }, { deletedAt }) => deletedAt < timestamp(-TRASH_MS);
+
+/** A vault as screens use it. It starts loading at once: the first screen's rows, then the rest. */
+export const openVault = (context, view) => {
+  const notes = createNotes(context, view);
+  // The pause lets the first screen draw before the rest is parsed.
+  const opening = view.preview().then(() => new Promise((resolve) => setTimeout(resolve)).then(view.load));
+  context.watchStorage(opening).catch(() => {});
+
+  return {
+    id: view.vaultId,
+    get catalog() {
+      return view.catalog;
+    },
+    get loaded() {
+      return view.listing.depth === 'all';
+    },
+    get revision() {
+      return view.revision;
+    },
+    load: view.load,
+    get: (id) => view.catalog.get(id),
+    entries: () => view.catalog.entries(),
+    trash: () =>
+      view
+        .all()
+        .filter((row) => row.deletedAt && row.kind !== 'folder' && !hasExpired(context, row))
+        .sort((a, b) => (a.deletedAt < b.deletedAt ? 1 : -1))
+        .map(entryOf),
+    ...notes,
+    ...createOrganising(context, view, notes),
+    ...createFiles(context, view, notes),
+  };
+};

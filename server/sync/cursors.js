@@ -1,0 +1,46 @@
+import { VaultError } from '../../core/errors.js';
+import { runOf, seqOf } from '../../core/feed.js';
+
+export const cursorSchema = { type: 'string', pattern: '^(\\d{1,15}\\.[0-9a-f]{16})?$' };
+
+/** The cursor of a vault's head, or of the place just after an entry. */
+export const cursorOf = ({ seq, commitId }) => `${seq}.${commitId}`;
+
+const isKnown = async (db, vault, cursor) => {
+  if (!cursor || cursor === cursorOf(vault)) return true;
+  const commits = db.selectFrom('commits').select(['id']).where('vaultId', '=', vault.id);
+  const commit = await commits.where('seq', '>=', seqOf(cursor)).orderBy('seq').limit(1).executeTakeFirst();
+  return Boolean(commit) && cursor.endsWith(`.${commit.id}`);
+};
+
+/** Refuses a cursor from a history that this server no longer has, as after a restore from backup. */
+export const checkCursor = async (db, vault, cursor) => {
+  if (await isKnown(db, vault, cursor)) return;
+  throw new VaultError(409, 'history_lost', 'The server has lost changes that this device saw. Was it restored?');
+};
+
+/**
+ * Where a device's history and the server's part.
+ * @param {{ cursors: string[], runs: string[] }} seen places that the device passed, in order, and the server processes
+ *   that it heard from
+ * @returns {Promise<{ common: number, fork: number }>} `common` is the last of the cursors that the server has too. Up to
+ *   `fork` the server's commits came from those processes, so the device's state has grown from them.
+ */
+export const findFork = async (db, vault, { cursors, runs }) => {
+  let known = 0;
+  for (let end = cursors.length; known < end;) {
+    const middle = (known + end) >> 1;
+    if (await isKnown(db, vault, cursors[middle])) known = middle + 1;
+    else end = middle;
+  }
+  const common = seqOf(cursors[known - 1]);
+  const later = await db
+    .selectFrom('commits')
+    .select(['seq', 'id'])
+    .where('vaultId', '=', vault.id)
+    .where('seq', '>', common)
+    .where('seq', '<', seqOf(cursors.at(-1)))
+    .orderBy('seq')
+    .execute();
+  return { common, fork: later.findLast(({ id }) => runs.includes(runOf(id)))?.seq ?? common };
+};

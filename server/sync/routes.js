@@ -1,0 +1,104 @@
+import { checkCursor, cursorSchema as cursor, findFork } from './cursors.js';
+import { asFeed, asJson, readPage } from './feed.js';
+import { replay } from './replay.js';
+import { FEED_BATCH, FEED_TYPE } from '../../core/feed.js';
+import { LIMITS } from '../../core/limits.js';
+import { Document, Entry } from '../documents/present.js';
+import { NOTE_REQUEST_BYTES } from '../documents/routes/notes.js';
+import { array, boolean, integer, nullable, object, params, string, uuid } from '../schemas.js';
+
+const FORK_REQUEST_BYTES = 8 * 1024 * 1024;
+
+const oneOf = (...names) => ({ type: 'string', enum: names });
+const counter = { ...integer, minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
+const path = { ...string, maxLength: 2 * LIMITS.pathBytes };
+
+const Change = object(
+  {
+    id: uuid,
+    docId: uuid,
+    op: oneOf('create', 'update', 'delete', 'move'),
+    kind: oneOf('note', 'folder', 'file'),
+    path,
+  },
+  { body: string, etag: { ...string, maxLength: 64 }, from: path, within: path, since: counter, isCopy: boolean },
+);
+const Result = object(
+  { id: string, outcome: oneOf('applied', 'conflict', 'skipped', 'refused') },
+  { docId: string, etag: string, originalId: string, code: string, message: string },
+);
+const page = { changes: array({ ...Entry, properties: Document.properties }), cursor: string, more: boolean };
+const Heads = object({
+  vaults: array(object({ id: string, name: string, cursor: string, documentCount: integer })),
+  deleted: array(string),
+  shared: array(
+    object({ id: string, title: string, role: string, ownerName: string, crdtEpoch: nullable(string), etag: string }),
+  ),
+  plan: string,
+});
+
+export default async (app) => {
+  /** Devices ask for `FEED_TYPE`, which leaves out the texts that they hold. Anyone else gets whole documents. */
+  const sendPage = async ({ headers, vault }, reply, { cursor: after, have, own, results }) => {
+    reply.headers({ 'cache-control': 'no-store', vary: 'accept' });
+    if (headers.accept !== FEED_TYPE) return { ...asJson(await readPage(app, vault.id, { cursor: after })), results };
+    const found = await readPage(app, vault.id, { cursor: after, have, own, withTrash: true });
+    return reply.type(`${FEED_TYPE}; charset=utf-8`).send(asFeed({ ...found, results }));
+  };
+
+  app.get('/sync/heads', {
+    config: { access: 'account' },
+    schema: {
+      operationId: 'getHeads',
+      summary: 'The newest cursor of every vault, the deleted vaults, and the documents that others share.',
+      response: { 200: Heads },
+    },
+    handler: ({ user }, reply) => reply.header('cache-control', 'no-store') && app.sync.headsOf(user),
+  });
+
+  app.get('/sync/nudges', { websocket: true, config: { access: 'account' }, schema: { hide: true } }, app.sync.listen);
+
+  app.get('/vaults/:id/changes', {
+    config: { access: 'vault' },
+    schema: {
+      operationId: 'getChanges',
+      summary: 'What changed after `cursor`, oldest first. While `more` is true, ask again with the new cursor.',
+      params: params('id'),
+      querystring: object({}, { cursor, have: counter }),
+      response: { 200: object(page) },
+    },
+    async handler(request, reply) {
+      await checkCursor(app.db, request.vault, request.query.cursor);
+      return sendPage(request, reply, { cursor: request.query.cursor, have: request.query.have });
+    },
+  });
+
+  app.post('/vaults/:id/changes', {
+    bodyLimit: NOTE_REQUEST_BYTES,
+    config: { access: 'vault' },
+    schema: {
+      operationId: 'replayChanges',
+      summary: 'Apply queued changes in order, each at most once, and get what changed after `cursor`.',
+      params: params('id'),
+      body: object({ changes: { ...array(Change), maxItems: FEED_BATCH } }, { cursor, have: counter }),
+      response: { 200: object({ ...page, results: array(Result) }) },
+    },
+    async handler(request, reply) {
+      const { actor, vault, body } = request;
+      return sendPage(request, reply, { ...body, ...(await replay(app, actor, vault.id, body)) });
+    },
+  });
+
+  app.post('/vaults/:id/changes/fork', {
+    bodyLimit: FORK_REQUEST_BYTES,
+    config: { access: 'vault' },
+    schema: {
+      operationId: 'findFork',
+      summary: "After `history_lost`: where a device's history and the server's part.",
+      params: params('id'),
+      body: object({ cursors: array(cursor), runs: { ...array(string), maxItems: 100 } }),
+      response: { 200: object({ common: integer, fork: integer }) },
+    },
+    handler: ({ vault, body }) => findFork(app.db, vault, body),
+  });
+};
