@@ -3,6 +3,8 @@ import { addEventListener, getLinkingURL } from 'expo-linking';
 
 import { appPathOf, settledPlace } from './modules';
 
+const BASE = process.env.EXPO_BASE_URL ?? '';
+
 const config = {
   initialRouteName: 'Vaults',
   screens: {
@@ -26,7 +28,7 @@ const config = {
   },
 };
 
-const launchPath = () => appPathOf(getLinkingURL() ?? '');
+const launchPath = () => appPathOf(getLinkingURL() ?? '', BASE);
 
 const pathOf = (state) => getPathFromState(settledPlace(state), config);
 
@@ -34,8 +36,8 @@ const pathOf = (state) => getPathFromState(settledPlace(state), config);
 export const linking = {
   config,
   getInitialURL: launchPath,
-  getPathFromState: (state) => `${process.env.EXPO_BASE_URL ?? ''}${pathOf(state)}`,
-  getStateFromPath: (link) => getStateFromPath(appPathOf(link), config),
+  getPathFromState: (state) => BASE + pathOf(state),
+  getStateFromPath: (link) => getStateFromPath(appPathOf(link, BASE), config),
   // Links arrive here as paths already, because a share link's server must not be cut off as a prefix.
   prefixes: [''],
   subscribe: (listener) => {

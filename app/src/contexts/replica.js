@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { useApp } from './app';
-import { useToast } from './notices';
 
 const ignoreChanges = () => () => {};
 
@@ -33,13 +32,8 @@ export const useVaultSummary = (vaultId) => useReplica(({ vaults }) => vaults.fi
  */
 export const useVault = (vaultId) => {
   const { replica } = useApp();
-  const { toastError } = useToast();
   const focused = useIsFocused();
   const vault = replica.vault(vaultId);
-
-  useEffect(() => {
-    vault.load().catch(toastError);
-  }, [toastError, vault]);
 
   return useSyncExternalStore(focused ? replica.subscribe : ignoreChanges, () => viewOf(vault));
 };

@@ -1,8 +1,10 @@
-const WEB_BASE = /^\/app(?=[/?]|$)/;
+const ORIGIN = /^https?:\/\/[^/]+|^mdvault:\/(?=\/)/;
 const SERVER_PAGE = /^(https?:\/\/[^?#]+?)\/(?:shared\/([\w-]+)|@([\w-]+))\/?(?:[?#].*)?$/;
 
 /** Routes that only make sense while whoever opened them is still waiting. */
 const PASSING_ROUTES = new Set(['Confirm', 'Import', 'Menu', 'Move', 'Prompt', 'Share', 'Upgrade']);
+
+const rooted = (path) => path.replace(/^\/*/, '/');
 
 const settledRoute = ({
   name,
@@ -21,14 +23,16 @@ export const settledPlace = ({ routes }) => {
   return { index: kept.length - 1, routes: kept };
 };
 
-/** The app's own path for a link: one of its pages, or a server's share link or profile page. */
-export const appPathOf = (link) => {
-  const [, server, shareToken, handle] = SERVER_PAGE.exec(link) ?? [];
-  if (server && !server.endsWith('/app'))
-    return `/${shareToken ? `shared/${shareToken}` : `profile/${handle}`}?server=${encodeURIComponent(server)}`;
+/**
+ * The app's own path for a link: one of its pages, or a server's share link or profile page.
+ * @param {string} [base] the folder that the web app is served from
+ */
+export const appPathOf = (link, base = '') => {
+  const path = link.replace(ORIGIN, '');
+  if (base && `${path.split('?')[0]}/`.startsWith(`${base}/`)) return rooted(path.slice(base.length));
 
-  return link
-    .replace(/^https?:\/\/[^/]+|^mdvault:\/(?=\/)/, '')
-    .replace(WEB_BASE, '')
-    .replace(/^\/*/, '/');
+  const [, server, shareToken, handle] = SERVER_PAGE.exec(link) ?? [];
+  if (!server) return rooted(path);
+
+  return `/${shareToken ? `shared/${shareToken}` : `profile/${handle}`}?server=${encodeURIComponent(server)}`;
 };

@@ -1,6 +1,7 @@
 /** What differs between the phone app and the page that a server serves. */
 export const HostService = {
-  managedServer: window.location.origin,
+  /** The server that serves this page: the folder above the app's own, which may be a path behind a proxy. */
+  managedServer: window.location.origin + (process.env.EXPO_BASE_URL ?? '').replace(/\/\w+$/, ''),
 
   /** Installs the service worker, and asks the browser not to evict the notes when it runs short of space. */
   keepForOffline: () => {

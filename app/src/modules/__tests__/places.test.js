@@ -10,7 +10,7 @@ test.each([
   ['https://example.com:8443/vault/@fern/', '/profile/fern?server=https%3A%2F%2Fexample.com%3A8443%2Fvault'],
   ['https://notes.example.com/app/shared/abc?server=x', '/shared/abc?server=x'],
 ])('the link "%s" opens %s', (link, path) => {
-  expect(appPathOf(link)).toBe(path);
+  expect(appPathOf(link, '/app')).toBe(path);
   expect(appPathOf(path)).toBe(path);
 });
 

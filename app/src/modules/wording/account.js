@@ -10,7 +10,6 @@ export const account = {
     signIn: 'Sign in',
     signUp: 'Create account',
     email: 'E-mail',
-    emailInvalid: 'Enter an e-mail address, such as name@example.com.',
     password: 'Password',
     passwordMissing: 'Enter your password.',
     passwordRule: `Use at least ${LIMITS.passwordMinLength} characters.`,

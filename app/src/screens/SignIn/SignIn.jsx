@@ -36,6 +36,8 @@ export const SignIn = () => {
     startSession({ ...(await (creating ? client.signUp({ ...details, ...invite }) : client.signIn(details))), server });
   });
 
+  const refusedField = submit.error?.details?.field;
+
   const handleMode = (value) => {
     setCreating(value);
     setFaults({});
@@ -45,10 +47,11 @@ export const SignIn = () => {
   const field = (name) => ({
     autoCapitalize: 'none',
     autoCorrect: false,
-    error: faults[name],
+    error: faults[name] ?? (refusedField === name ? submit.error.message : undefined),
     onChangeText: (text) => {
       setForm((last) => ({ ...last, [name]: text }));
       setFaults((last) => ({ ...last, [name]: undefined }));
+      submit.reset();
     },
     onSubmitEditing: () => submit.run(),
     value: form[name],
@@ -100,7 +103,7 @@ export const SignIn = () => {
           <Field {...field('inviteCode')} hint={WORDS.signIn.inviteHint} label={WORDS.signIn.invite} />
         )}
 
-        {submit.error && (
+        {submit.error && !(refusedField in form) && (
           <Text color="error" role="alert" size="caption">
             {messageOf(submit.error)}
           </Text>

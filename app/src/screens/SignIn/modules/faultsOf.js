@@ -1,19 +1,13 @@
-import { LIMITS } from 'markdown-vault/core/limits.js';
+import { accountFaults } from 'markdown-vault/core/account.js';
 
 import { WORDS } from '../../../modules';
 
-const passwordFault = (password, creating) => {
-  if (creating) return password.length < LIMITS.passwordMinLength && WORDS.signIn.passwordRule;
-
-  return password === '' && WORDS.signIn.passwordMissing;
-};
-
-/** What is plainly wrong with the form, by field, before the server is asked. */
+/** What is wrong with the form, by field, as far as can be told before the server is asked. */
 export const faultsOf = ({ email, inviteCode, password }, { creating, inviteRequired }) => {
   const faults = {
-    email: !/\S@\S/.test(email) && WORDS.signIn.emailInvalid,
+    email: accountFaults.email(email),
     inviteCode: creating && inviteRequired && inviteCode.trim() === '' && WORDS.signIn.inviteMissing,
-    password: passwordFault(password, creating),
+    password: creating ? accountFaults.password(password) : password === '' && WORDS.signIn.passwordMissing,
   };
 
   return Object.fromEntries(Object.entries(faults).filter(([, fault]) => fault));

@@ -69,7 +69,7 @@ export const Browser = ({ downloading, tag: wantedTag, vaultId }) => {
   }
 
   return (
-    <View style={style.columns}>
+    <View style={style.columns} testID={view.loaded ? 'whole-vault' : undefined}>
       {side && <Rows handlers={handlers} initialNumToRender={24} rows={side} style={style.side} />}
       <View flex>
         <SearchField

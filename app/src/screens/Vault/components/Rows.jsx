@@ -37,6 +37,7 @@ const RENDER = {
       caption={folderOf(entry.path)}
       icon={GLYPHS.note}
       meta={formatDate(entry.updatedAt)}
+      testID="note-row"
       onLongPress={() => on.menu(entry)}
       onPress={() => on.open(entry)}
       title={entry.title}
