@@ -43,7 +43,13 @@ export default [
     },
   },
   {
-    files: ['*.js', '{bench,cli,e2e,scripts,server}/**', 'app/*.{js,cjs,mjs}', 'app/plugins/**', ...TESTS],
+    files: [
+      '*.js',
+      '{.ci,bench,cli,e2e,scripts,server}/**',
+      'app/*.{js,cjs,mjs}',
+      'app/{jest,plugins,scripts}/**',
+      ...TESTS,
+    ],
     languageOptions: { globals: globals.node },
   },
   // These hold functions that run inside the page.
@@ -63,7 +69,7 @@ export default [
       'react-hooks/rules-of-hooks': 'error',
     },
   },
-  { files: ['app/**/__tests__/**', 'app/**/__mocks__/**', 'app/jest*'], languageOptions: { globals: globals.jest } },
+  { files: ['app/**/__tests__/**', 'app/**/__mocks__/**', 'app/jest/**'], languageOptions: { globals: globals.jest } },
   forbid(['core/**'], ['sdk', 'server', 'cli', 'app'], NODE_ONLY),
   forbid(['sdk/**'], ['server', 'cli', 'app'], NODE_ONLY),
   forbid(['server/**'], ['sdk', 'cli', 'app']),

@@ -7,8 +7,8 @@ import Database from 'better-sqlite3';
 import { requireData } from './operator.js';
 import { VaultError } from '../../core/errors.js';
 import { SQLITE_FILE } from '../database/open.js';
+import { SECRET_KEY_FILE } from '../outbound/secrets.js';
 
-const KEY_FILE = 'secret.key';
 const INDEX_FOLDER = 'search';
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 
@@ -56,7 +56,8 @@ const withCopy = async (source, parent, copyDatabase, use) => {
   const staging = await mkdtemp(join(parent, '.copy-'));
   try {
     await copyDatabase(join(source, SQLITE_FILE), join(staging, SQLITE_FILE));
-    if (existsSync(join(source, KEY_FILE))) await copyFile(join(source, KEY_FILE), join(staging, KEY_FILE));
+    if (existsSync(join(source, SECRET_KEY_FILE)))
+      await copyFile(join(source, SECRET_KEY_FILE), join(staging, SECRET_KEY_FILE));
     for (const name of await readdir(staging)) {
       await chmod(join(staging, name), 0o600);
       await flush(join(staging, name));
@@ -71,7 +72,7 @@ const withCopy = async (source, parent, copyDatabase, use) => {
 export const backUp = async (settings, target) => {
   requireSqlite(
     settings,
-    `Run: pg_dump --format=custom --file=vault.dump "$MDVAULT_DATABASE_URL", and keep ${KEY_FILE}.`,
+    `Run: pg_dump --format=custom --file=vault.dump "$MDVAULT_DATABASE_URL", and keep ${SECRET_KEY_FILE}.`,
   );
   requireData(settings);
   const folder = resolve(target);
@@ -120,7 +121,7 @@ export const restore = async (settings, source, { force = false } = {}) => {
       : copyFile(from, to);
 
   return withCopy(source, dataFolder, copy, async (staging, counts) => {
-    const old = (await readdir(dataFolder)).filter((name) => name.startsWith(SQLITE_FILE) || name === KEY_FILE);
+    const old = (await readdir(dataFolder)).filter((name) => name.startsWith(SQLITE_FILE) || name === SECRET_KEY_FILE);
     const setAside = old.length > 0 ? await mkdtemp(join(dataFolder, 'replaced-')) : null;
     for (const name of old) await rename(join(dataFolder, name), join(setAside, name));
     await rm(join(dataFolder, INDEX_FOLDER), { recursive: true, force: true });
