@@ -109,6 +109,9 @@ export interface Operations {
   /** `PUT /account/password`. Change the password, which signs the other devices out. */
   changePassword(input: { newPassword: string; password?: string }, options?: CallOptions): Promise<User>;
 
+  /** `DELETE /vaults/:id/chat`. */
+  clearChat(input: { id: string }, options?: CallOptions): Promise<void>;
+
   /** `POST /app-passwords`. Make an app password. Only this answer holds its secret. */
   createAppPassword(
     input: { label: string },
@@ -245,6 +248,25 @@ export interface Operations {
     more: boolean;
   }>;
 
+  /** `GET /vaults/:id/chat`. */
+  getChat(
+    input: { id: string; before?: string },
+    options?: CallOptions,
+  ): Promise<{
+    messages: {
+      id: string;
+      vaultId: string;
+      role: 'user' | 'assistant';
+      kind: 'question' | 'quoted' | 'written' | 'nothing_relevant' | 'still_indexing';
+      content: string;
+      sourceDocIds: string[];
+      sources: { docId: string; title: string; path: string; passage: number[] }[];
+      createdAt: string;
+    }[];
+    more: boolean;
+    quota: { limit: number; used: number; remaining: number; resetsAt: string };
+  }>;
+
   /** `GET /documents/:id`. */
   getDocument(input: { id: string }, options?: CallOptions): Promise<Document>;
 
@@ -277,6 +299,19 @@ export interface Operations {
     provider: { name: string; issuer: string; clientId: string } | null;
   }>;
 
+  /** `GET /vaults/:id/index`. */
+  getIndexStatus(
+    input: { id: string },
+    options?: CallOptions,
+  ): Promise<{
+    documents: number;
+    keywordPending: number;
+    semanticPending: number;
+    semanticEnabled: boolean;
+    semanticFailed: { docId: string; path: string; reason: string }[];
+    modelError: string | null;
+  }>;
+
   /** `GET /profiles/:handle`. */
   getProfile(
     input: { handle: string },
@@ -301,6 +336,12 @@ export interface Operations {
     html: string;
     author: { handle: string; displayName: string };
   }>;
+
+  /** `GET /documents/:id/related`. */
+  getRelatedDocuments(
+    input: { id: string },
+    options?: CallOptions,
+  ): Promise<{ docId: string; title: string; path: string; score: number }[]>;
 
   /** `GET /shared/:token/status`. Whether a share link can be opened and wants a password. It spends no view. */
   getSharedLink(input: { token: string }, options?: CallOptions): Promise<{ passwordRequired: boolean }>;
@@ -575,6 +616,38 @@ export interface Operations {
 
   /** `POST /search`. */
   search(input: { vaultId: string; query: string; limit?: number }, options?: CallOptions): Promise<SearchResults>;
+
+  /** `POST /search/semantic`. */
+  semanticSearch(
+    input: { vaultId: string; query: string; limit?: number },
+    options?: CallOptions,
+  ): Promise<SearchResults>;
+
+  /** `POST /vaults/:id/chat`. */
+  sendChatMessage(
+    input: { id: string; content: string },
+    options?: CallOptions,
+  ): Promise<{
+    id: string;
+    vaultId: string;
+    role: 'user' | 'assistant';
+    kind: 'question' | 'quoted' | 'written' | 'nothing_relevant' | 'still_indexing';
+    content: string;
+    sourceDocIds: string[];
+    sources: { docId: string; title: string; path: string; passage: number[] }[];
+    createdAt: string;
+    question: {
+      id: string;
+      vaultId: string;
+      role: 'user' | 'assistant';
+      kind: 'question' | 'quoted' | 'written' | 'nothing_relevant' | 'still_indexing';
+      content: string;
+      sourceDocIds: string[];
+      sources: { docId: string; title: string; path: string; passage: number[] }[];
+      createdAt: string;
+    };
+    quota: { limit: number; used: number; remaining: number; resetsAt: string };
+  }>;
 
   /** `PUT /account/plan`. */
   setPlan(input: { plan: Plan }, options?: CallOptions): Promise<User>;
