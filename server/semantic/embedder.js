@@ -1,0 +1,75 @@
+import { Piscina } from 'piscina';
+
+import { describeModel, silenceRuntime } from './models.js';
+import { VaultError } from '../../core/errors.js';
+
+const QUERY_IDLE_MS = 30 * 60_000;
+const BACKGROUND_IDLE_MS = 60_000;
+const BACKGROUND_NICENESS = 5;
+const RETRY_LOAD_MS = 10_000;
+const CLOSE_MS = 5000;
+
+/**
+ * The embedding model, in worker threads that start on first need and end when idle. Queries have a thread of their
+ * own, so they never wait behind a backlog.
+ */
+export const createEmbedder = async (app) => {
+  const model = await describeModel(app.settings);
+  // Also here on the main thread: a worker's `process.env` is a copy, and the runtime reads the real one.
+  silenceRuntime();
+
+  const pool = (options) =>
+    new Piscina({
+      filename: new URL('./encoder.worker.js', import.meta.url).href,
+      workerData: model,
+      minThreads: 0,
+      closeTimeout: CLOSE_MS,
+      resourceLimits: { maxYoungGenerationSizeMb: 8 },
+      ...options,
+    }).on('error', (error) => app.log.error(error.stack));
+  const queries = pool({ maxThreads: 1, idleTimeout: QUERY_IDLE_MS });
+  const background = pool({
+    maxThreads: app.settings.embedThreads,
+    idleTimeout: BACKGROUND_IDLE_MS,
+    // Elsewhere niceness belongs to the whole process.
+    niceIncrement: process.platform === 'linux' ? BACKGROUND_NICENESS : 0,
+  });
+
+  let measured;
+  let failure;
+
+  const fail = ({ message }) => {
+    const cause = model.local ? 'read from its folder' : 'downloaded or loaded';
+    const text = `The search model ${model.id.split('@')[0]} could not be ${cause}: ${message}`;
+    failure = { error: new VaultError(503, 'model_unavailable', text), retryAt: app.now() + RETRY_LOAD_MS };
+    measured = undefined;
+    throw failure.error;
+  };
+  const run = (threads, method, input) =>
+    threads.run({ method, input }).catch((error) => (error.cause === 'load' ? fail(error) : Promise.reject(error)));
+
+  /** Comes before any other task, so that one thread downloads the model. */
+  const load = async () => {
+    if (failure?.retryAt > app.now()) throw failure.error;
+    const scale = await (measured ??= queries.run({ method: 'measure' }).catch(fail));
+    failure = undefined;
+    return scale;
+  };
+  const task = (threads, method) => async (input) => {
+    await load();
+    return run(threads, method, input);
+  };
+
+  return {
+    model,
+    /** @type {() => Promise<{ width: number, unrelated: number, related: number }>} throws a 503 that says why not */
+    load,
+    /** Why the model last failed to load, or null. */
+    problem: () => failure?.error.message ?? null,
+    embedQuery: task(queries, 'embedQuery'),
+    embedChunkNow: task(queries, 'embedChunk'),
+    embedChunk: task(background, 'embedChunk'),
+    /** Lets running tasks finish, since ending a thread inside the runtime can take the process along. */
+    close: () => Promise.all([queries, background].map((threads) => threads.close({ force: true }))),
+  };
+};

@@ -1,0 +1,13 @@
+import { workerData } from 'piscina';
+
+import { loadEncoder } from './encoder.js';
+
+let encoder;
+
+/** A pool gives a thread one task at a time. A load that failed is tried again by the next. */
+export default async ({ method, input }) => {
+  encoder ??= await loadEncoder(workerData).catch((error) => {
+    throw new Error(error.message, { cause: 'load' });
+  });
+  return encoder[method](input);
+};

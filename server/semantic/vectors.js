@@ -1,0 +1,23 @@
+const LARGEST_BYTE = 127;
+
+/** The dot product of `a` with the vector of its width that starts at `offset` in `b`. */
+export const dot = (a, b, offset = 0) => {
+  let sum = 0;
+  for (let i = 0; i < a.length; i += 1) sum += a[i] * b[offset + i];
+  return sum;
+};
+
+/** The vector scaled to length 1. */
+export const unit = (vector) => {
+  const length = Math.sqrt(dot(vector, vector)) || 1;
+  return vector.map((value) => value / length);
+};
+
+/** A vector's direction as one signed byte for each dimension, which is how it is stored. */
+export const quantize = (vector) => {
+  const largest = vector.reduce((most, value) => Math.max(most, Math.abs(value)), 0) || 1;
+  return new Uint8Array(Int8Array.from(vector, (value) => Math.round((value * LARGEST_BYTE) / largest)).buffer);
+};
+
+/** The vector of length 1 that stored bytes stand for. */
+export const restore = (bytes) => unit(Float32Array.from(Int8Array.from(bytes)));
