@@ -1,5 +1,6 @@
 import { ScrollView, View } from '@satoshi-ltd/nano-design';
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 
 import { style } from './Bar.style';
 import { IconButton } from '../../../components';
@@ -9,8 +10,7 @@ import { FORMAT_NAMES } from '../Editor.constants';
 // In a browser a press would move the focus here, and close the keyboard.
 const keepFocus = (event) => event.preventDefault();
 
-/** Sits above the keyboard and below the text, never over it. */
-export const FormatBar = ({ canRedo = false, canUndo = false, closable = false, onRun }) => {
+const FormatBarView = ({ canRedo = false, canUndo = false, closable = false, onRun }) => {
   const disabled = { redo: !canRedo, undo: !canUndo };
 
   return (
@@ -35,9 +35,12 @@ export const FormatBar = ({ canRedo = false, canUndo = false, closable = false, 
   );
 };
 
-FormatBar.propTypes = {
+FormatBarView.propTypes = {
   canRedo: PropTypes.bool,
   canUndo: PropTypes.bool,
   closable: PropTypes.bool,
   onRun: PropTypes.func.isRequired,
 };
+
+/** Sits above the keyboard and below the text, never over it. */
+export const FormatBar = memo(FormatBarView);

@@ -7,7 +7,7 @@ import { useApp, useReplica, useToast } from '../../../contexts';
 import { GLYPHS, messageOf, WORDS } from '../../../modules';
 
 /** The one thing about this note that most needs the user, if there is any. */
-export const Notice = ({ entry: { deletedAt, id }, onRetry, state: { error, live }, vaultId }) => {
+export const Notice = ({ onRetry, state: { error, id, isDeleted, live }, vaultId }) => {
   const navigation = useNavigation();
   const { replica } = useApp();
   const { toastError } = useToast();
@@ -22,7 +22,7 @@ export const Notice = ({ entry: { deletedAt, id }, onRetry, state: { error, live
     failure && { icon: GLYPHS.alert, onPress: onRetry, text: notices.notSaved(messageOf(failure)) },
     live?.status === 'removed' && { icon: GLYPHS.viewOnly, text: notices.removed },
     refusal && { icon: GLYPHS.alert, onPress: () => navigation.push('Queue'), text: notices.refused(refusal.message) },
-    deletedAt && {
+    isDeleted && {
       icon: GLYPHS.trash,
       onPress: () => replica.vault(vaultId).restoreNote(id).catch(toastError),
       text: notices.deleted,
@@ -42,7 +42,6 @@ export const Notice = ({ entry: { deletedAt, id }, onRetry, state: { error, live
 };
 
 Notice.propTypes = {
-  entry: PropTypes.object.isRequired,
   onRetry: PropTypes.func.isRequired,
   state: PropTypes.object.isRequired,
   vaultId: PropTypes.string.isRequired,

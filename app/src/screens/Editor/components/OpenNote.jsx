@@ -107,7 +107,7 @@ export const OpenNote = ({
     >
       <View style={[style.fill, wide && style.beside]}>
         <View style={style.fill}>
-          <Notice entry={entry} onRetry={session.save} state={state} vaultId={vaultId} />
+          <Notice onRetry={session.save} state={state} vaultId={vaultId} />
           <Page preview={preview} readOnly={readOnly} search={search} session={session} surface={surface} />
           {isFinding && !preview && (
             <FindBar

@@ -1,7 +1,8 @@
 import { findHeadings, foldName, folderOf, stemOf } from 'markdown-vault/core';
 import { SHARED } from 'markdown-vault/sdk';
 
-import { countOf, WORDS } from '../../../modules';
+import { countOf } from '../../../modules/format';
+import { WORDS } from '../../../modules/wording';
 
 const MOST_SUGGESTIONS = 20;
 

@@ -8,7 +8,8 @@ const LONGEST_WAIT_MS = 10_000;
  * Keeps the editor's text and the device's copy of a note in step. Saves and reads take turns, and what comes back
  * from either is shown only if nothing was typed meanwhile: otherwise the next save merges it.
  *
- * `onChange` gets `{ id }` when the text moves to another note, and `{ saving, error }` as saves start and end.
+ * `onChange` gets `{ id }` when the text moves to another note, `{ saving, error }` as saves start and end, and
+ * `{ isDeleted }` after each read.
  */
 export const createAutosave = ({ host, note, onChange, replica, vault }) => {
   let { body: base, id } = note;
@@ -61,6 +62,7 @@ export const createAutosave = ({ host, note, onChange, replica, vault }) => {
     if (id !== askedFor) return read();
     moveTo(stored.id);
     show(stored.body);
+    onChange({ isDeleted: Boolean(stored.deletedAt) });
   };
 
   const takeTurn = (whenSaved) => {

@@ -1,7 +1,7 @@
 import { textEdits } from 'markdown-vault/core';
 import * as Y from 'yjs';
 
-import { personColor } from '../../../theme';
+import { personColor } from '../../../theme/people';
 
 const editsOf = (delta) => {
   const edits = [];

@@ -18,13 +18,13 @@ export const readForEditing = async (replica, vaultId, noteId) => {
 
 /**
  * One open note: its text, its saving and, once it is shared, its live session. Nothing happens until `start`.
- * The state is `{ id, saving, error, live, people }` together with what the web view reports of itself.
+ * The state is `{ id, isDeleted, saving, error, live, people }` together with what the web view reports of itself.
  */
 export const createSession = ({ deliver, note, onEvent, replica, vaultId }) => {
   const vault = replica.vault(vaultId);
   const listeners = new Set();
   let isStarted = false;
-  let state = { canRedo: false, canUndo: false, id: note.id, isTyping: false, people: [], saving: false };
+  let state = { id: note.id, isDeleted: Boolean(note.deletedAt), people: [], saving: false };
 
   const update = (changes) => {
     if (Object.entries(changes).every(([key, value]) => state[key] === value)) return;

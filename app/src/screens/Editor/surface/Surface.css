@@ -51,7 +51,7 @@
 }
 
 .md-surface .cm-editor .cm-panels {
-  display: none;
+  border: 0;
 }
 
 .md-surface .cm-editor .cm-placeholder,
@@ -71,7 +71,7 @@
   box-shadow: 0 0 0 1.5px var(--on-accent);
 }
 
-.md-surface .md-revealed {
+.md-surface :is(.md-revealed, .md-highlight) {
   border-radius: 3px;
   background: var(--selection);
 }
@@ -81,6 +81,10 @@
 .md-surface .md-syntax,
 .md-surface .md-done {
   color: var(--faint);
+}
+
+.md-surface .md-address {
+  white-space: nowrap;
 }
 
 .md-surface .md-strong,
@@ -226,6 +230,7 @@
 
 .md-surface .md-marker {
   display: inline-block;
+  min-width: calc(var(--columns) * 0.6em);
   color: var(--faint);
   font-family: var(--font-code), ui-monospace, monospace;
   font-variant-ligatures: none;
@@ -239,6 +244,7 @@
 }
 
 .md-surface .md-bullet {
+  padding-inline: 0.3em;
   background: radial-gradient(circle, var(--text) 0.15em, transparent 0.18em);
   color: transparent;
 }

@@ -1,12 +1,13 @@
 import { acceptCompletion, autocompletion, pickedCompletion } from '@codemirror/autocomplete';
 import { syntaxTree } from '@codemirror/language';
 import { Prec } from '@codemirror/state';
-import { keymap } from '@codemirror/view';
+import { keymap, tooltips } from '@codemirror/view';
 
 const OPEN_LINK = /\[\[[^[\]|]*$/;
 const OPEN_TAG = /(?:^|\s)#[^\s#.,;:!?()[\]{}"'`]*$/;
 const REST_OF_LINK = /^([^[\]|#]*)(\]\]|[|#][^[\]]*\]\])/;
 const LINK_LOOKAHEAD = 500;
+const GUTTER = 16;
 
 const isInCode = (state, offset) => {
   for (let node = syntaxTree(state).resolveInner(offset, -1); node; node = node.parent) {
@@ -48,8 +49,15 @@ const sourceOf = (ask) => async (context) => {
   return { filter: false, from, options: suggestions.map((one) => ({ ...one, apply: link ? applyLink : applyTag })) };
 };
 
+/** The list stays within the editor, clear of the header and the formatting bar. */
+const spaceInside = (view) => {
+  const { bottom, left, right, top } = view.dom.getBoundingClientRect();
+  return { bottom, left: left + GUTTER, right: right - GUTTER, top };
+};
+
 /** Suggests notes after `[[` and tags after `#`. The app ranks them, since it holds the vault. */
 export const completion = (ask) => [
   autocompletion({ activateOnTypingDelay: 0, icons: false, override: [sourceOf(ask)] }),
+  tooltips({ tooltipSpace: spaceInside }),
   Prec.high(keymap.of([{ key: 'Tab', run: acceptCompletion }])),
 ];

@@ -6,48 +6,48 @@ import { element } from './dom';
 import { isMissing, linkStatus, targetOf } from './links';
 
 /** A destination longer than this is shortened while the caret is on another line. */
-const LONGEST_SHOWN_URL = 24;
+const LONGEST_SHOWN_ADDRESS = 24;
 const TAB_COLUMNS = 4;
-const LIST_PREFIX = /^[\s>]*(?:[-*+]|\d+[.)])[ \t]+(?:\[[ xX]\][ \t])?/;
+/** A bullet, a box and `1.` are all drawn this wide, with their space, so that the texts of a list line up. */
+const MARKER_COLUMNS = 3;
+const LIST_PREFIX = /^([\s>]*)(?:([-*+])|\d+[.)])[ \t]+(\[[ xX]\][ \t])?/;
 
 const mark = (className) => Decoration.mark({ class: className });
 const lineClass = (className) => Decoration.line({ class: className });
+const each = (names, decoration) => Object.fromEntries(names.map((name) => [name, decoration]));
 
 const SYNTAX = mark('md-syntax');
+const LINK = mark('md-link');
+const MISSING_LINK = mark('md-link md-missing');
+const MARKER = Decoration.mark({ class: 'md-marker', inclusiveStart: true });
+const BULLET = mark('md-bullet');
+const HIDDEN = mark('md-hidden');
+const DONE = mark('md-done');
+const BOXES = { done: mark('md-box md-ticked'), open: mark('md-box') };
+
+/** How the syntax tree's nodes are drawn: over their text, or over each of their lines. */
 const MARKS = {
-  ...Object.fromEntries(
-    'CodeInfo CodeMark CommentBlock Comment EmphasisMark HeaderMark HorizontalRule HTMLTag LinkMark LinkTitle QuoteMark StrikethroughMark TableDelimiter'
-      .split(' ')
-      .map((name) => [name, SYNTAX]),
-  ),
+  ...each(['CodeMark', 'EmphasisMark', 'HeaderMark', 'HighlightMark', 'QuoteMark', 'StrikethroughMark'], SYNTAX),
+  ...each(['CodeInfo', 'Comment', 'CommentBlock', 'HorizontalRule', 'HTMLTag', 'TableDelimiter'], SYNTAX),
+  ...each(['StrongEmphasis', 'TableHeader'], mark('md-strong')),
   Emphasis: mark('md-emphasis'),
   Hashtag: mark('md-tag'),
+  Highlight: mark('md-highlight'),
   InlineCode: mark('md-code'),
   Strikethrough: mark('md-strike'),
-  StrongEmphasis: mark('md-strong'),
-  TableHeader: mark('md-strong'),
 };
-
-const HEADINGS = [1, 2, 3, 4, 5, 6].flatMap((level) =>
-  ['ATX', 'Setext'].map((kind) => [`${kind}Heading${level}`, lineClass(`md-heading md-h${level}`)]),
+const LINES = Object.assign(
+  { Blockquote: lineClass('md-quote'), Table: lineClass('md-table') },
+  each(
+    ['CodeBlock', 'FencedCode', 'Frontmatter'],
+    Decoration.line({ attributes: { spellcheck: 'false' }, class: 'md-block' }),
+  ),
+  ...[1, 2, 3, 4, 5, 6].map((n) => each([`ATXHeading${n}`, `SetextHeading${n}`], lineClass(`md-heading md-h${n}`))),
 );
-const CODE_LINE = Decoration.line({ attributes: { spellcheck: 'false' }, class: 'md-block' });
-const LINES = {
-  ...Object.fromEntries(HEADINGS),
-  Blockquote: lineClass('md-quote'),
-  CodeBlock: CODE_LINE,
-  FencedCode: CODE_LINE,
-  Frontmatter: CODE_LINE,
-  Table: lineClass('md-table'),
-};
 
-class Ellipsis extends WidgetType {
-  eq() {
-    return true;
-  }
-
+class ShortAddress extends WidgetType {
   toDOM() {
-    return element('span', { className: 'md-syntax' }, '…');
+    return element('span', { className: 'md-syntax md-address' }, '](…)');
   }
 
   ignoreEvent() {
@@ -55,70 +55,76 @@ class Ellipsis extends WidgetType {
   }
 }
 
-const SHORT_URL = Decoration.replace({ widget: new Ellipsis() });
-const LINK = mark('md-link');
-const MISSING_LINK = mark('md-link md-missing');
-const BULLET = mark('md-bullet');
-const HIDDEN = mark('md-hidden');
-const DONE = mark('md-done');
-const BOXES = { done: mark('md-box md-ticked'), open: mark('md-box') };
+const SHORT_ADDRESS = Decoration.replace({ widget: new ShortAddress() });
 
-/** Wrapped lines of an item hang under its text, so the marker gets a known width in a fixed-pitch font. */
-const decorateItem = (add, line, markFrom, caret) => {
-  const prefix = LIST_PREFIX.exec(line.text)?.[0];
-  if (!prefix || !/^[\s>]*$/.test(prefix.slice(0, markFrom - line.from))) return;
+/** The nodes that take more than one decoration. Each gets `{ add, caret, state }` and the node. */
+const DRAWERS = {
+  /** Wrapped lines of an item hang under its text, so the marker gets a known width in a fixed-pitch font. */
+  ListMark: ({ add, caret, state }, { from }) => {
+    const line = state.doc.lineAt(from);
+    const [prefix, indent, bullet, box] = LIST_PREFIX.exec(line.text) ?? [];
+    if (line.from + indent?.length !== from) return;
 
-  const end = line.from + prefix.length;
-  const isBullet = !/\d/.test(prefix);
-  const box = prefix.endsWith('] ') && isBullet ? end - '[ ] '.length : undefined;
-  const isDrawn = caret < line.from || caret >= end;
-  const hidden = box && isDrawn ? box - markFrom + 1 : 0;
+    const end = line.from + prefix.length;
+    const isDrawn = bullet && !(box && caret >= line.from && caret < end);
+    const columns = isDrawn ? countColumn(indent, TAB_COLUMNS) + MARKER_COLUMNS : countColumn(prefix, TAB_COLUMNS);
+    add(Decoration.line({ attributes: { style: `--columns: ${columns}` }, class: 'md-item' }), line.from);
+    add(MARKER, line.from, end);
+    if (!isDrawn) return;
+    if (!box) return add(BULLET, from, from + 1);
 
-  const style = `--columns: ${countColumn(prefix, TAB_COLUMNS) - hidden}`;
-  add(Decoration.line({ attributes: { style }, class: 'md-item' }), line.from);
-  add(Decoration.mark({ class: 'md-marker', inclusiveStart: true }), line.from, end);
-  if (!isDrawn || !isBullet) return;
-  if (!box) return add(BULLET, markFrom, markFrom + 1);
+    const isDone = !box.startsWith('[ ]');
+    add(HIDDEN, from, end - box.length);
+    add(isDone ? BOXES.done : BOXES.open, end - box.length, end - 1);
+    if (isDone) add(DONE, end, line.to);
+  },
 
-  const isDone = !prefix.endsWith('[ ] ');
-  add(HIDDEN, markFrom, box);
-  add(isDone ? BOXES.done : BOXES.open, box, end - 1);
-  if (isDone && end < line.to) add(DONE, end, line.to);
+  Wikilink: ({ add, state }, node) => {
+    const inside = node.from + (state.sliceDoc(node.from, node.from + 1) === '!' ? '![[' : '[[').length;
+    add(SYNTAX, node.from, inside);
+    add(isMissing(state, targetOf(state, node)) ? MISSING_LINK : LINK, inside, node.to - ']]'.length);
+    add(SYNTAX, node.to - ']]'.length, node.to);
+  },
+
+  Link: ({ add, caret, state }, { from, node, to }) => {
+    const [open, close] = node.getChildren('LinkMark');
+    // Brackets with no destination are ordinary text.
+    if (close.to === to) return;
+
+    const line = state.doc.lineAt(close.from);
+    const isShortened =
+      to - close.to > LONGEST_SHOWN_ADDRESS && to <= line.to && (caret < line.from || caret > line.to);
+    add(SYNTAX, from, open.to);
+    add(LINK, open.to, close.from);
+    add(isShortened ? SHORT_ADDRESS : SYNTAX, close.from, to);
+  },
+
+  Image: (canvas, node) => DRAWERS.Link(canvas, node),
+
+  URL: ({ add }, { from, node, to }) => {
+    if (!/^(Link|Image)$/.test(node.parent.name)) add(LINK, from, to);
+  },
 };
 
 const decorate = ({ hasFocus, state, visibleRanges }) => {
   const { doc } = state;
-  const caret = hasFocus ? state.selection.main.head : -1;
-  const caretLine = hasFocus ? doc.lineAt(caret) : { from: -1, to: -1 };
   const ranges = [];
-  const add = (decoration, from, to) => ranges.push(decoration.range(from, to));
+  const add = (decoration, from, to) => from !== to && ranges.push(decoration.range(from, to));
+  const canvas = { add, caret: hasFocus ? state.selection.main.head : -1, state };
 
-  const enter = (visible) => (node) => {
-    const { from, name, to } = node;
-
-    if (MARKS[name]) {
-      if (from < to) add(MARKS[name], from, to);
-    } else if (LINES[name]) {
-      for (let at = Math.max(from, visible.from); at <= Math.min(to, visible.to); at = doc.lineAt(at).to + 1) {
-        add(LINES[name], doc.lineAt(at).from);
-      }
-    } else if (name === 'ListMark') {
-      decorateItem(add, doc.lineAt(from), from, caret);
-    } else if (name === 'Wikilink') {
-      add(isMissing(state, targetOf(state, node)) ? MISSING_LINK : LINK, from, to);
-    } else if (name === 'Link' || name === 'Image') {
-      // Brackets with no destination are ordinary text.
-      if (!node.node.getChild('URL') && !node.node.getChild('LinkLabel')) return false;
-      add(LINK, from, to);
-    } else if (name === 'URL') {
-      const isDestination = doc.sliceString(from - 1, from) === '(' && /^(Link|Image)$/.test(node.node.parent.name);
-      const isShortened =
-        isDestination && to - from > LONGEST_SHOWN_URL && (to < caretLine.from || from > caretLine.to);
-      add(isShortened ? SHORT_URL : isDestination ? SYNTAX : LINK, from, to);
-    }
+  const addLines = (decoration, from, to) => {
+    for (let at = from; at <= to; at = doc.lineAt(at).to + 1) add(decoration, doc.lineAt(at).from);
   };
 
-  visibleRanges.forEach((visible) => syntaxTree(state).iterate({ ...visible, enter: enter(visible) }));
+  for (const visible of visibleRanges) {
+    const enter = (node) => {
+      const { from, name, to } = node;
+      if (MARKS[name]) add(MARKS[name], from, to);
+      else if (LINES[name]) addLines(LINES[name], Math.max(from, visible.from), Math.min(to, visible.to));
+      else DRAWERS[name]?.(canvas, node);
+    };
+    syntaxTree(state).iterate({ ...visible, enter });
+  }
   return Decoration.set(ranges, true);
 };
 
@@ -127,19 +133,11 @@ export const markdownStyling = ViewPlugin.define(
   (view) => ({
     decorations: decorate(view),
 
-    update(update) {
-      const { startState, state } = update;
-      const isStale =
-        update.docChanged ||
-        update.viewportChanged ||
-        update.selectionSet ||
-        update.focusChanged ||
-        syntaxTree(state) !== syntaxTree(startState) ||
-        state.field(linkStatus) !== startState.field(linkStatus);
-      if (!isStale) return;
-
-      // Rebuilding the spans around a word that a keyboard is still composing would interrupt it.
-      this.decorations = view.composing ? this.decorations.map(update.changes) : decorate(view);
+    update({ focusChanged, selectionSet, startState, state, viewportChanged }) {
+      const isReparsed = syntaxTree(state) !== syntaxTree(startState);
+      const isRelinked = state.field(linkStatus) !== startState.field(linkStatus);
+      if (focusChanged || selectionSet || viewportChanged || isReparsed || isRelinked)
+        this.decorations = decorate(view);
     },
   }),
   { decorations: (plugin) => plugin.decorations },

@@ -2,7 +2,7 @@ import { startCompletion } from '@codemirror/autocomplete';
 import { indentLess, indentMore } from '@codemirror/commands';
 import { EditorSelection } from '@codemirror/state';
 
-const BLOCK_MARK = /^(\s*)((?:[-*+]|\d+[.)]) (?:\[[ xX]\] )?|#{1,6} )?/;
+const BLOCK_MARK = /^([\s>]*)((?:[-*+]|\d+[.)]) (?:\[[ xX]\] )?|#{1,6} )?/;
 const QUOTE_MARK = /^> ?/;
 const DEEPEST_HEADING = '### ';
 
@@ -11,12 +11,14 @@ const edit = (view, spec) => {
   return true;
 };
 
-/** The selection without its outer spaces, since `** bold **` is not bold; or else the word at the caret. */
-const rangeToWrap = (state, range) => {
+/** The selection without its outer marks or spaces, since `** bold **` is not bold; or else the word at the caret. */
+const rangeToWrap = (state, range, mark) => {
   if (range.empty) return state.wordAt(range.head) ?? range;
   const text = state.sliceDoc(range.from, range.to);
   const from = range.to - text.trimStart().length;
-  return { from, to: from + text.trim().length };
+  const whole = { from, to: from + text.trim().length };
+  const inner = { from: whole.from + mark.length, to: whole.to - mark.length };
+  return inner.from < inner.to && isWrapped(state, inner, mark) ? inner : whole;
 };
 
 /** One star of `**bold**` is not an italic mark, though one of `***both***` is. */
@@ -26,6 +28,13 @@ const isWrapped = (state, { from, to }, mark) => {
   return mark !== '*' || /\*+$/.exec(before)[0].length !== 2;
 };
 
+const isAtClosingMark = (state, { empty, head }, mark) => {
+  const { from, text } = state.doc.lineAt(head);
+  const [before, after] = [text.slice(0, head - from), text.slice(head - from)];
+  const isOpen = before.split(mark).length % 2 === 0;
+  return empty && isOpen && !before.endsWith(mark) && after.startsWith(mark);
+};
+
 const toggleInline = (mark) => (view) => {
   const { state } = view;
   const size = mark.length;
@@ -33,15 +42,16 @@ const toggleInline = (mark) => (view) => {
   return edit(
     view,
     state.changeByRange((range) => {
-      const { from, to } = rangeToWrap(state, range);
+      // Pressing the button again at the end of what was typed means "carry on in plain text".
+      if (isAtClosingMark(state, range, mark)) return { range: EditorSelection.cursor(range.head + size) };
+
+      const { from, to } = rangeToWrap(state, range, mark);
       const moved = (by) =>
         range.empty ? EditorSelection.cursor(range.head + by) : EditorSelection.range(from + by, to + by);
 
       if (!isWrapped(state, { from, to }, mark)) {
         return { changes: [from, to].map((at) => ({ from: at, insert: mark })), range: moved(size) };
       }
-      // Pressing the button again at the end of what was typed means "carry on in plain text".
-      if (range.empty && range.head === to && from < to) return { range: moved(size) };
       return { changes: [from - size, to].map((at) => ({ from: at, to: at + size })), range: moved(-size) };
     }),
   );

@@ -11,8 +11,10 @@ const CLOSING_FENCE = /^(?:---|\.\.\.)[ \t]*$/;
 
 const claim = (context, name, from, length) => context.addElement(context.elt(name, from, from + length));
 
+const HIGHLIGHT = { mark: 'HighlightMark', resolve: 'Highlight' };
+
 const VAULT_SYNTAX = {
-  defineNodes: ['Hashtag', 'Wikilink'],
+  defineNodes: ['Hashtag', 'Highlight', 'HighlightMark', 'Wikilink'],
   parseInline: [
     {
       name: 'Wikilink',
@@ -22,6 +24,14 @@ const VAULT_SYNTAX = {
         if (!isEmbed && next !== '['.charCodeAt(0)) return -1;
         const link = matchWikilink(context.text, at - context.offset + Number(isEmbed));
         return link ? claim(context, 'Wikilink', at, link.end + context.offset - at) : -1;
+      },
+    },
+    {
+      name: 'Highlight',
+      parse: (context, next, at) => {
+        if (next !== '='.charCodeAt(0) || context.char(at + 1) !== next) return -1;
+        const [opens, closes] = [at + 2, at - 1].map((beside) => /[^\s=]/.test(context.slice(beside, beside + 1)));
+        return context.addDelimiter(HIGHLIGHT, at, at + 2, opens, closes);
       },
     },
     {

@@ -76,7 +76,7 @@ export const linkChecker = ViewPlugin.define((view, ask) => {
 const linkEventAt = (state, offset) => {
   let link;
   for (let node = syntaxTree(state).resolveInner(offset, 1); node; node = node.parent) {
-    if (/^(Wikilink|Link|URL)$/.test(node.name)) link = node;
+    if (/^(Wikilink|Link|Image|URL)$/.test(node.name)) link = node;
   }
   const innerHTML = link ? renderNote(state.sliceDoc(link.from, link.to), { interactive: true }) : '';
   const anchor = element('template', { innerHTML }).content.querySelector('a');
