@@ -13,6 +13,21 @@ const BLOCK_ID = /(?:^|\s)(\^[a-z\d-]{1,64})$/i;
 // Editors differ in what they do with the spaces and punctuation of an anchor, so neither counts.
 const NOT_IN_ANCHOR = /[^\p{L}\p{N}\p{M}\p{So}]/gu;
 
+// Each of these can cost several tokens. Past the limit a note is shown as plain text, in bounded time and memory.
+const MARKS = /[\r\n|*_~=#[<`$&:\\]|[-+>] |>>|\d[.)] /g;
+const MAX_MARKS = 300_000;
+
+const isTooIntricate = (text) => {
+  let marks = 0;
+  for (MARKS.lastIndex = 0; text.length > MAX_MARKS && marks <= MAX_MARKS && MARKS.test(text);) marks += 1;
+  return marks > MAX_MARKS;
+};
+
+const asPlainText = (md, content) => {
+  const { Token } = new md.core.State('', md, {});
+  return [Object.assign(new Token('code_block', 'code', 0), { content, map: [0, 1] })];
+};
+
 const headingId = (text) => `heading-${foldName(text).replace(NOT_IN_ANCHOR, '')}`;
 
 /** The `id` of the rendered element that a link's anchor names: `Heading`, `Parent#Heading` or `^block`. */
@@ -64,7 +79,7 @@ const nameHeadings = ({ tokens }) => {
 };
 
 const createDocumentParser = () => {
-  const md = createParser().use(mark);
+  const md = createParser().use(mark).disable('comment_mark');
   md.core.ruler.before('inline', 'paragraph_marks', readParagraphMarks);
   md.core.ruler.push('simplify_html', simplifyHtml);
   md.core.ruler.push('name_headings', nameHeadings);
@@ -85,7 +100,7 @@ export const parseDocument = (body) => {
   const { text, offsetInBody } = visibleMarkdown(body);
   const lineStarts = lineStartsOf(text);
   return {
-    tokens: documentParser().parse(text, {}),
+    tokens: isTooIntricate(text) ? asPlainText(documentParser(), text) : documentParser().parse(text, {}),
     offsetOf: (token, mark = '') => offsetInBody(text.indexOf(mark, lineStarts[token.map[0]])),
   };
 };

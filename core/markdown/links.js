@@ -2,7 +2,7 @@ import { EVENT_ID, parseEvents, SCALAR_STYLE } from 'js-yaml';
 
 import { splitsPair } from '../text.js';
 import { contentStart, frontmatterRange, readFrontmatter } from './frontmatter.js';
-import { scanMarkdown } from './scan.js';
+import { createScanner } from './scan.js';
 import { matchWikilink, wikilinksIn } from './wikilink.js';
 
 const LINK_HINT = /\[\[/;
@@ -18,6 +18,8 @@ const QUOTING = {
     write: (text) => text.replace(/["\\]/g, '\\$&'),
   },
 };
+
+const scanForLinks = createScanner(LINK_HINT);
 
 const propertyLinks = (body) => {
   const range = frontmatterRange(body);
@@ -39,7 +41,7 @@ const propertyLinks = (body) => {
 const locateLinks = (body) => {
   const found = propertyLinks(body);
   const start = contentStart(body);
-  scanMarkdown(body.slice(start), LINK_HINT, ({ type }, locate) => {
+  scanForLinks(body.slice(start), ({ type }, locate) => {
     const link = type === 'wikilink' && matchWikilink(body, start + locate());
     if (link) found.push({ link, write: UNQUOTED.write });
   });

@@ -1,11 +1,11 @@
 import { foldName, stemOf } from '../paths.js';
 import { contentStart, readFrontmatter } from './frontmatter.js';
-import { scanMarkdown } from './scan.js';
+import { createScanner } from './scan.js';
 import { normalizeTag, tagsOfProperty } from './tags.js';
 import { wikilinksIn } from './wikilink.js';
 
 // Most notes, and most blocks of the others, fail this test and are never parsed.
-const TAG_OR_LINK = /\[\[|(?:^|[\s*_~=>|])#[^\s#]/;
+const scanForTagsAndLinks = createScanner(/\[\[|(?:^|[\s*_~=>|])#[^\s#]/);
 const UNPRINTABLE = /[\s\p{Cc}\ud800-\udfff]+/gu;
 const MAX_NAME_LENGTH = 1024;
 
@@ -41,7 +41,7 @@ export const outlineNote = (body) => {
     if (key && !links.has(key)) links.set(key, target);
   };
   textsIn(properties).flatMap(wikilinksIn).forEach(addLink);
-  scanMarkdown(body.slice(contentStart(body)), TAG_OR_LINK, ({ type, meta }) => {
+  scanForTagsAndLinks(body.slice(contentStart(body)), ({ type, meta }) => {
     if (type === 'tag') tags.add(normalizeTag(meta.name));
     if (type === 'wikilink') addLink(meta.link);
   });

@@ -53,7 +53,6 @@ const vaultImage = (target, caption, { resolveImage, interactive }) => {
 };
 
 const INLINE_RULES = {
-  comment_mark: () => '',
   math: ({ content }) => element('code', { class: 'math' }, content),
 
   tag: ({ content, meta }, { interactive }) =>

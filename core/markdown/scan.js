@@ -2,9 +2,21 @@ import { createParser } from './syntax.js';
 
 const LINE_END = /\r\n?|\n/g;
 
-let parser;
-// Styling changes neither what is code nor what is a link, so it is skipped.
-const scanner = () => (parser ??= createParser().disable(['emphasis', 'strikethrough', 'newline', 'entity']));
+// Styling changes neither what is code nor what is a link, so its rules are left out.
+const TAG_AND_LINK_RULES = [
+  'text',
+  'linkify',
+  'escape',
+  'backticks',
+  'wikilink',
+  'tag',
+  'math',
+  'bracket_limit',
+  'link',
+  'image',
+  'autolink',
+  'html_inline',
+];
 
 /** The offset at which each line of `text` starts. */
 export const lineStartsOf = (text) => {
@@ -64,15 +76,7 @@ const createLocator = (source) => {
   };
 };
 
-/**
- * Visits the tags, wikilinks and comment marks of Markdown, in order and outside code.
- * @param {string} source Markdown without frontmatter
- * @param {RegExp} hint only blocks that match it are parsed further
- * @param {(token: object, locate: () => number) => void} visit `locate` gives the source offset of a link or comment
- */
-export const scanMarkdown = (source, hint, visit) => {
-  if (!hint.test(source)) return;
-  const md = scanner();
+const scan = (md, source, hint, visit) => {
   const env = {};
   const locator = createLocator(source);
 
@@ -92,4 +96,20 @@ export const scanMarkdown = (source, hint, visit) => {
 
   const normalized = source.replace(/\r\n?/g, '\n').replaceAll('\0', '\ufffd');
   streamTokens((tokens) => md.block.parse(normalized, md, env, tokens), visitBlock);
+};
+
+/**
+ * Makes a function that visits the inline tokens of Markdown without frontmatter, in order and outside code. With each
+ * comes `locate`, which gives the source offset of a wikilink or a comment mark.
+ * @param {RegExp} hint only blocks that match it are parsed further
+ * @param {string[]} [rules] the inline rules to use
+ * @returns {(source: string, visit: (token: object, locate: () => number) => void) => void}
+ */
+export const createScanner = (hint, rules = TAG_AND_LINK_RULES) => {
+  let md;
+  return (source, visit) => {
+    if (!hint.test(source)) return;
+    if (!md) (md = createParser()).inline.ruler.enableOnly(rules);
+    scan(md, source, hint, visit);
+  };
 };

@@ -15,6 +15,8 @@ const VERBATIM_BLOCKS = [
   },
   { type: 'comment_block', opening: /^<!--(?!.*-->)/, closing: /-->/ },
 ];
+const MAX_LOOKS_AT_A_LINE = 8;
+const MAX_BRACKETS = 200_000;
 const INTERRUPTS = { alt: ['paragraph', 'reference', 'blockquote'] };
 
 const lineText = (state, line) => state.src.slice(state.bMarks[line] + state.tShift[line], state.eMarks[line]);
@@ -52,6 +54,29 @@ const footnote = (state, line) => {
   Object.assign(state.push('inline', '', 0), { content: lineText(state, line), map, children: [] });
   state.push('paragraph_close', 'p', -1);
   state.line = line + 1;
+  return true;
+};
+
+/**
+ * A quote looks ahead through unmarked lines, and the next quote does so again if they were not its own, which takes
+ * quadratic time. So a line that has been looked at several times ends any quote.
+ */
+const quoteLimit = (state, line, _endLine, silent) => {
+  if (!silent || state.parentType !== 'blockquote') return false;
+  state.env.looks ??= new Uint8Array(state.bMarks.length);
+  if (state.env.looks[line] === MAX_LOOKS_AT_A_LINE) return true;
+  state.env.looks[line] += 1;
+  return false;
+};
+
+/** Trying a bracket as a Markdown link is costly, so after very many in one note the rest are text. */
+const bracketLimit = (state, silent) => {
+  const length = state.src[state.pos] === '!' ? 2 : 1;
+  if (state.src[state.pos + length - 1] !== '[' || state.pos + length > state.posMax) return false;
+  state.env.brackets = (state.env.brackets ?? 0) + 1;
+  if (state.env.brackets <= MAX_BRACKETS) return false;
+  if (!silent) state.push('text', '', 0).content = state.src.slice(state.pos, state.pos + length);
+  state.pos += length;
   return true;
 };
 
@@ -93,9 +118,11 @@ export const createParser = () => {
   const parser = new MarkdownIt({ html: true, linkify: true, breaks: true });
   parser.block.ruler.at('html_block', verbatimBlock, INTERRUPTS);
   parser.block.ruler.before('reference', 'footnote', footnote);
+  parser.block.ruler.before('paragraph', 'quote_limit', quoteLimit, { alt: ['blockquote'] });
   parser.inline.ruler.before('link', 'wikilink', wikilink);
   parser.inline.ruler.before('link', 'tag', tag);
   parser.inline.ruler.before('link', 'math', math);
   parser.inline.ruler.before('link', 'comment_mark', commentMark);
+  parser.inline.ruler.before('link', 'bracket_limit', bracketLimit);
   return parser;
 };
