@@ -36,10 +36,10 @@ const buildRequest = ({ method, path }, { etag, data, ...fields }) => {
 const readAnswer = async (response, { as, accept }) => {
   const type = response.headers.get('content-type') ?? '';
   if (response.status === 204) return undefined;
-  if (response.ok && as === 'bytes') {
+  if (response.ok && as) {
     // An HTML attachment has an etag; a network's sign-in page is not expected to.
     if (type.includes('text/html') && !response.headers.get('etag')) throw intercepted();
-    return new Uint8Array(await response.arrayBuffer());
+    return as === 'stream' ? response.body : new Uint8Array(await response.arrayBuffer());
   }
   const text = await response.text();
   if (response.ok && accept) {
@@ -59,7 +59,8 @@ const readAnswer = async (response, { as, accept }) => {
 /**
  * An API client with one method for each operation: `client.updateDocument({ id, etag, body }, options)`. Path
  * parameters come from the one object, `etag` becomes If-Match, `data` is a raw body, and the rest is the query or the
- * JSON body. Options are `timeout` (0 for none), `signal`, and `as: 'bytes'` or `accept` for an answer that is not JSON.
+ * JSON body. Options are `timeout` (0 for none), `signal`, and for an answer that is not JSON `accept` (its type), or
+ * `as`: 'bytes' or 'stream'.
  * Every failure is a VaultError, with status 0 when no server answered.
  *
  * @param {object} settings

@@ -4,3 +4,4 @@ export { createAsyncStorage } from './storage/async.js';
 export { createIndexedStorage } from './storage/indexed.js';
 export { createMemoryStorage } from './storage/memory.js';
 export { createBrowserTabs } from './storage/tabs.js';
+export { VaultError } from '../core/errors.js';

@@ -42,16 +42,9 @@ export const releaseTexts = ({ store }, next, view, tokens = []) => {
   const before = store.outbox;
   next.afterwards(() => {
     const needed = textsOf(store.outbox);
-    const rowText = (id) => view.listing.rows.get(id)?.text;
-    // A text of the outbox can also be the one that the row of its note, or of that note's conflict copy, holds.
-    for (const { docId } of before.changes) needed.add(rowText(docId));
-    for (const [, id] of store.outbox.aliases) needed.add(rowText(id));
-    for (const { noteId, originalId } of [...before.conflicts, ...store.outbox.conflicts]) {
-      needed.add(rowText(noteId)).add(rowText(originalId));
-    }
     const isOurs = ({ vaultId }) => vaultId === view.vaultId;
     const held = textsOf({ changes: before.changes.filter(isOurs), conflicts: before.conflicts.filter(isOurs) });
-    return [...new Set([...held, ...tokens])].filter((token) => token && !needed.has(token));
+    return [...new Set([...held, ...tokens])].filter((token) => !needed.has(token) && !view.listing.uses(token));
   });
 };
 
@@ -86,9 +79,10 @@ export const editVault = async (context, view, work) => {
   const result = await context.watchStorage(
     store.update(async (next) => {
       const additions = [];
+      // A copy is kept whatever its size. If the server refuses it, it can still be exported.
       const add = (op, docId, payload, body) => {
         const content = body !== undefined && {
-          ...describeText(checkNoteText(body)),
+          ...describeText(payload.isCopy ? body : checkNoteText(body)),
           text: next.put(body, draftToken(vaultId, docId, store.newToken())),
         };
         const change = { id: newId(), vaultId, docId, op, payload: { ...payload, ...content } };

@@ -17,7 +17,7 @@ const TYPES = {
   webp: 'image/webp',
 };
 
-const typeOf = (path) => TYPES[path.split('.').pop().toLowerCase()] ?? 'application/octet-stream';
+export const typeOf = (path) => TYPES[path.split('.').pop().toLowerCase()] ?? 'application/octet-stream';
 
 /** Where an attachment is cached, in the cache named `files`. */
 export const fileKey = (vaultId, { id, etag }) => `${vaultId}/${id}.${etag}`;

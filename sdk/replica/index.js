@@ -1,6 +1,6 @@
 import { createBoard } from './board.js';
 import { editVault } from './editing.js';
-import { addCopy } from './notes.js';
+import { addCopy, isLiveText } from './notes.js';
 import { recoverVault, salvage } from './recovery.js';
 import { createReview } from './review.js';
 import { createSchedule } from './schedule.js';
@@ -10,6 +10,7 @@ import { openVault } from './vault.js';
 import { forgetVault, noteVault, tidy } from './vaults.js';
 import { createView, SHARED } from './view.js';
 import { foldName } from '../../core/paths.js';
+import { createSearch } from '../search/index.js';
 import { isStorageError, scopeStorage } from '../storage/scoped.js';
 import { createLocks } from '../storage/tabs.js';
 
@@ -106,11 +107,15 @@ const liveHost = (context) => {
     newId: context.newId,
     lock: (name, work) => context.lock(`live/${name}`, work),
     requestSync: context.requestSync,
+    signal: context.signal,
+    isLive: ({ vaultId, id }) => isLiveText(context, context.viewOf(vaultId), context.viewOf(vaultId).get(id)),
     changed({ vaultId, id }) {
       showLive({ vaultId, id });
       context.channel?.post({ note: { vaultId, id } });
     },
     saveCopy(note, body) {
+      // A vault is forgotten together with its unsent changes.
+      if (note.vaultId !== SHARED && !context.store.root.vaults[note.vaultId]) return undefined;
       const view = context.viewOf(note.vaultId);
       return editVault(context, view, (edit) => addCopy(context, view, edit, view.get(note.id) ?? note, body));
     },
@@ -128,6 +133,7 @@ const liveHost = (context) => {
  * @param {import('../storage/tabs.js').Tabs} [settings.tabs] when other replicas use the same storage at once
  * @param {(host: object) => object} [settings.live] the extension that reads and saves shared documents
  * @param {() => number} [settings.now] the clock, used only for the times that people see
+ * @param {{ setTimeout: Function, clearTimeout: Function }} [settings.timers] for retries and heartbeats
  * @param {() => string} [settings.newId] gives random UUIDs
  */
 export const openReplica = async (settings) => {
@@ -135,7 +141,7 @@ export const openReplica = async (settings) => {
   const { store, board, client, storage, listeners } = context;
   const syncing = createSyncing(context);
   const tidyNow = () => context.lock('sync', () => tidy(context));
-  const schedule = createSchedule(context, { request: syncing.request, tidy: tidyNow });
+  const schedule = createSchedule(context, { request: syncing.request, tidy: tidyNow, timers: settings.timers });
   const sync = () => schedule.sync({ everything: true });
   const vault = memoize((id) => openVault(context, context.viewOf(id)));
   Object.assign(context, { requestSync: () => void schedule.onChange(), syncNow: sync });
@@ -165,6 +171,7 @@ export const openReplica = async (settings) => {
   const close = async () => {
     schedule.stop();
     context.abort();
+    await replica.search.close();
     await syncing.idle();
     await context.live?.close?.();
     await store.close();
@@ -177,7 +184,11 @@ export const openReplica = async (settings) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    start: schedule.start,
+    /** Syncs from now on by itself, and unless told otherwise keeps the keyword index up to date. */
+    start({ index = true } = {}) {
+      schedule.start();
+      if (index) replica.search.start();
+    },
     sync,
     tidy: tidyNow,
     close,
@@ -208,6 +219,7 @@ export const openReplica = async (settings) => {
   for (const name of ['status', 'vaults', 'shared', 'queue', 'conflicts']) {
     Object.defineProperty(replica, name, { get: () => board[name], enumerable: true });
   }
+  replica.search = createSearch(replica);
   return replica;
 };
 

@@ -21,6 +21,7 @@ const previewOf = (rows) => {
 export const createListing = (store) => {
   const rows = new Map();
   const live = new Map();
+  const uses = new Map();
   const shardOf = new Map();
   let shards = [];
   let tokens = [];
@@ -34,14 +35,26 @@ export const createListing = (store) => {
     return wanted.map((token) => parsed.get(token) ?? found.get(token) ?? []);
   };
 
+  // Two rows share a text when one is a copy that was made from the other.
+  const countUse = (row, step) => {
+    if (!row?.text) return;
+    const count = (uses.get(row.text) ?? 0) + step;
+    if (count > 0) uses.set(row.text, count);
+    else uses.delete(row.text);
+  };
+
   const replace = (oldRows, newRows) => {
     const kept = new Set(newRows.map(({ id }) => id));
     const gone = oldRows.filter(({ id }) => !kept.has(id));
     const changed = newRows.filter((row) => rows.get(row.id) !== row);
+    for (const { id } of [...gone, ...changed]) {
+      countUse(rows.get(id), -1);
+      live.delete(id);
+    }
     for (const { id } of gone) rows.delete(id);
-    for (const { id } of [...gone, ...changed]) live.delete(id);
     for (const row of changed) {
       rows.set(row.id, row);
+      countUse(row, 1);
       if (row.crdtEpoch && !row.deletedAt) live.set(row.id, row);
     }
     return [...gone, ...changed].map(({ id }) => id);
@@ -51,6 +64,7 @@ export const createListing = (store) => {
     rows,
     /** The rows of the notes that are edited live. */
     live,
+    uses: (token) => uses.has(token),
     /** 'none', then 'preview' once the first screen's rows are in, then 'all'. */
     depth: 'none',
     /** Something stored could not be read, and has to be downloaded again. */

@@ -125,8 +125,11 @@ export const createNotes = (context, view) => {
     return editVault(context, view, (edit) => savePlain(edit, id, body, base));
   };
 
-  const addNote = (edit, { path, body = '' }) =>
-    edit.add('create', newId(), { kind: 'note', path: placeAt(view, 'note', path) }, body).docId;
+  const addNote = (edit, { path, body = '', updatedAt }) => {
+    const date = updatedAt ? new Date(updatedAt).toISOString() : undefined;
+    return edit.add('create', newId(), { kind: 'note', path: placeAt(view, 'note', path), updatedAt: date }, body)
+      .docId;
+  };
 
   const createMany = async (notes) => {
     const skipped = [];

@@ -101,6 +101,10 @@ export const createOrganising = (context, view, notes) => {
     moveNote,
     moveFolder,
 
+    /** How many notes hold a link that would go astray if the note, file or folder at `from` moved to `to`. */
+    countBrokenLinks: (from, to) =>
+      planRelinking(view, new Map(contentsOf(from).map(({ id, path }) => [id, movedPath(path, from, to)]))).length,
+
     createFolder: (path) =>
       edit(({ add }) => {
         const placed = placeAt(view, 'folder', path);

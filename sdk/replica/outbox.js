@@ -18,7 +18,7 @@ const ALIASES_KEPT = 50;
  */
 
 const hasText = ({ payload }) => Boolean(payload.text);
-const contentOf = ({ payload: { text, size, outline } }) => ({ text, size, outline });
+const contentOf = ({ payload: { text, size, outline } }) => ({ text, size, outline, updatedAt: undefined });
 const holdsUp = (change) => Boolean(change.refusal) && hasText(change);
 
 /** The tokens of every text that the outbox needs. */
@@ -75,17 +75,12 @@ export const nextBatch = ({ changes }, vaultId, limit = FEED_BATCH) => {
 };
 
 /** A change as the server takes it. */
-export const requestOf = ({ id, docId, op, payload: { kind, path, from, etag, since, within, isCopy } }, body) => ({
+export const requestOf = ({ id, docId, op, payload: { text, size, outline, base, etag, ...fields } }, body) => ({
   id,
   docId,
   op,
-  kind,
-  path,
-  from,
+  ...fields,
   etag: etag ?? undefined,
-  since,
-  within,
-  isCopy,
   body,
 });
 

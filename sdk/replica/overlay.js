@@ -46,11 +46,11 @@ export const overlayOf = (rows, changes) => {
       .map(get)
       .filter((row) => !row.deletedAt && isAtOrInside(row.path, folder));
 
-  const write = ({ docId, createdAt, payload: { kind, path, text, size, outline } }) => {
+  const write = ({ docId, createdAt, payload: { kind, path, text, size, outline, updatedAt = createdAt } }) => {
     const row = get(docId);
     const place = row && !row.deletedAt ? {} : { path, deletedAt: undefined };
-    const content = text && { text, size, outline, etag: null, updatedAt: createdAt };
-    set(row ?? { id: docId, kind, size: 0, updatedAt: createdAt }, { ...place, ...content });
+    const content = text && { text, size, outline, etag: null, updatedAt };
+    set(row ?? { id: docId, kind, size: 0, updatedAt }, { ...place, ...content });
   };
 
   const move = ({ docId, payload: { kind, from, path } }) => {

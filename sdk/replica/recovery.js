@@ -11,10 +11,13 @@ const UNREADABLE_QUEUE = {
     'The list of unsent changes could not be read. This text was found beside it: export it, or retry to add it as a new note.',
 };
 
-/** In a store update: has a vault downloaded from the start. What the device holds stays until that has finished. */
-export const startOver = (next, id) => {
+/**
+ * In a store update: has a vault downloaded from the start. What the device holds stays until that has finished, and up
+ * to the counter `common` it is from the server's own history.
+ */
+export const startOver = (next, id, common = seqOf(next.root.vaults[id].cursor)) => {
   const { era } = next.root.vaults[id];
-  setHead(next, id, { cursor: '', have: 0, era: era + 1, isComplete: false, state: undefined });
+  setHead(next, id, { cursor: '', have: 0, era: era + 1, common, isComplete: false, state: undefined });
 };
 
 /** The changes that bring back what the server lost. Deletions are not repeated: a restore is often meant to undo one. */
@@ -39,15 +42,19 @@ export const recoverVault = async (context, view, { upload }) => {
   if (head?.state !== 'lost') return;
 
   await client.createVault({ id, name: head.name });
-  const rows = [...listing.rows.values()].filter(({ era }) => era === head.era);
-  const cursors = [...rows.map(({ cursor }) => cursor), head.cursor]
+  const rows = [...listing.rows.values()];
+  // Rows that wait from an earlier recovery lie on another branch of history.
+  const inLine = rows.filter(({ era, cursor }) => era === head.era || seqOf(cursor) <= head.common);
+  const cursors = [...inLine.map(({ cursor }) => cursor), head.cursor]
     .filter(Boolean)
     .sort((a, b) => seqOf(a) - seqOf(b));
   const parting = await client.findFork({ id, cursors, runs: head.runs });
 
   await store.update((next) => {
     let { order } = next.outbox;
-    const lost = upload ? rows.filter(({ cursor }) => seqOf(cursor) > parting.common) : [];
+    const recovering = next.outbox.changes.filter(({ payload }) => payload.text && payload.since !== undefined);
+    const queued = new Set(recovering.map(({ docId }) => docId));
+    const lost = upload ? rows.filter((row) => seqOf(row.cursor) > parting.common && !queued.has(row.id)) : [];
     const changes = lost.flatMap((row) =>
       changesFor(row, parting).map(([op, payload]) => {
         order += 1;
@@ -61,7 +68,7 @@ export const recoverVault = async (context, view, { upload }) => {
     next.outbox = { ...next.outbox, order, changes: [...deletesLast, ...next.outbox.changes] };
     // Frozen from the start, so that new typing queues behind them and does not take their way of applying.
     next.root = { ...next.root, sent: order };
-    startOver(next, id);
+    startOver(next, id, parting.common);
   });
 };
 

@@ -9,24 +9,25 @@ const SILENCE_MS = 2.5 * FEED_BEAT_MS;
 const backoff = (failures) => Math.min(FIRST_RETRY_MS * 2 ** failures, LAST_RETRY_MS) * (0.75 + Math.random() / 2);
 
 /** When sync runs by itself: after each change, on a nudge, with backoff after a failure, and slowly without a socket. */
-export const createSchedule = ({ client, board }, { request, tidy }) => {
-  const timers = {};
+export const createSchedule = ({ client, board }, { request, tidy, timers = globalThis }) => {
+  const waiting = new Map();
   let started = false;
   let failures = 0;
   let socketFailures = 0;
   let socket;
   let connecting = false;
 
+  const cancel = (name) => timers.clearTimeout(waiting.get(name));
   const after = (name, ms, work) => {
-    clearTimeout(timers[name]);
-    if (started) timers[name] = setTimeout(work, ms);
+    cancel(name);
+    if (started) waiting.set(name, timers.setTimeout(work, ms));
   };
 
   const disconnect = () => {
     if (!socket) return;
     Object.assign(socket, { onmessage: null, onclose: null }).close();
     socket = undefined;
-    clearTimeout(timers.silence);
+    cancel('silence');
   };
 
   const onLost = () => {
@@ -86,7 +87,7 @@ export const createSchedule = ({ client, board }, { request, tidy }) => {
 
     stop() {
       started = false;
-      Object.values(timers).forEach(clearTimeout);
+      [...waiting.keys()].forEach(cancel);
       disconnect();
     },
   };

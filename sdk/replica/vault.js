@@ -12,9 +12,9 @@ export const hasExpired = ({ timestamp }, { deletedAt }) => deletedAt < timestam
 /** A vault as screens use it. It starts loading at once: the first screen's rows, then the rest. */
 export const openVault = (context, view) => {
   const notes = createNotes(context, view);
-  // The pause lets the first screen draw before the rest is parsed.
-  const opening = view.preview().then(() => new Promise((resolve) => setTimeout(resolve)).then(view.load));
-  context.watchStorage(opening).catch(() => {});
+  // Reading the rest from storage gives the first screen its turn to draw.
+  const load = () => view.preview().then(view.load);
+  context.watchStorage(load()).catch(() => {});
 
   return {
     id: view.vaultId,
@@ -27,7 +27,7 @@ export const openVault = (context, view) => {
     get revision() {
       return view.revision;
     },
-    load: view.load,
+    load,
     get: (id) => view.catalog.get(id),
     entries: () => view.catalog.entries(),
     trash: () =>

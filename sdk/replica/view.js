@@ -14,6 +14,7 @@ const createSharedListing = () => {
   const listing = {
     rows,
     live: rows,
+    uses: () => false,
     depth: 'none',
     follow: async (shared, depth) => () => {
       const before = new Map(rows);

@@ -14,12 +14,12 @@ const refusalOf = (error) => {
   return { outcome: 'refused', code: error.code, message: error.message };
 };
 
-const prepare = ({ id, docId, op, kind, path, from, etag, since, within, isCopy, body }) => {
+const prepare = ({ body, ...change }) => {
+  const { id, docId, op, kind, path, from = path, etag, since, within, isCopy } = change;
   try {
     const content = kind === 'note' && (body !== undefined || op === 'create') ? noteContent(body ?? '') : undefined;
     const payload = JSON.stringify([docId, op, kind, path, from, etag, since, within, isCopy, content?.etag]);
-    const digest = hash('sha256', payload, 'base64url');
-    return { id, docId, op, kind, path, from: from ?? path, etag, since, within, isCopy, content, digest };
+    return { ...change, from, content, digest: hash('sha256', payload, 'base64url'), refusal: undefined };
   } catch (error) {
     return { id, refusal: refusalOf(error) };
   }

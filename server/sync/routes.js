@@ -5,7 +5,7 @@ import { FEED_BATCH, FEED_TYPE } from '../../core/feed.js';
 import { LIMITS } from '../../core/limits.js';
 import { Document, Entry } from '../documents/present.js';
 import { NOTE_REQUEST_BYTES } from '../documents/routes/notes.js';
-import { array, boolean, integer, nullable, object, params, string, uuid } from '../schemas.js';
+import { array, boolean, dateTime, integer, nullable, object, params, string, uuid } from '../schemas.js';
 
 const FORK_REQUEST_BYTES = 8 * 1024 * 1024;
 
@@ -21,7 +21,15 @@ const Change = object(
     kind: oneOf('note', 'folder', 'file'),
     path,
   },
-  { body: string, etag: { ...string, maxLength: 64 }, from: path, within: path, since: counter, isCopy: boolean },
+  {
+    body: string,
+    etag: { ...string, maxLength: 64 },
+    from: path,
+    within: path,
+    since: counter,
+    isCopy: boolean,
+    updatedAt: dateTime,
+  },
 );
 const Result = object(
   { id: string, outcome: oneOf('applied', 'conflict', 'skipped', 'refused') },

@@ -19,13 +19,14 @@ const keepAsCopy = async (draft, original, id, content) => {
   return { ...applied(id, content), outcome: 'conflict', originalId: original.id };
 };
 
-const addNote = async (draft, { id, docId, path, content }, beyondLimit) => {
+const addNote = async (draft, { id, docId, path, content, updatedAt }, beyondLimit) => {
   const occupant = await draft.byPath(path);
   if (occupant?.kind === 'note' && occupant.etag === content.etag) return applied(occupant.id, content);
   // An erased note's id stays with its tombstone. The change's own id is as unique.
   const freeId = (await draft.byId(docId)) ? id : docId;
   if (occupant?.kind === 'note') return keepAsCopy(draft, occupant, freeId, content);
-  await draft.create({ id: freeId, path: await besideOthers(draft, path), content, beyondLimit });
+  const date = Date.parse(updatedAt) < Date.parse(draft.now) ? new Date(updatedAt).toISOString() : draft.now;
+  await draft.create({ id: freeId, path: await besideOthers(draft, path), content, beyondLimit, updatedAt: date });
   return applied(freeId, content);
 };
 
