@@ -1,3 +1,4 @@
+import { withLiveEdits } from './live.js';
 import { createPace } from './pace.js';
 import { createVaultIndex } from './vaultIndex.js';
 import { VaultError } from '../../core/errors.js';
@@ -26,30 +27,43 @@ export const createSearch = (replica, { quietMs = QUIET_MS } = {}) => {
   let timer;
   let unsubscribe;
 
+  const storageOf = (vaultId) => scopeStorage(replica.cache('search'), `${vaultId}/`);
+
   const indexOf = (vaultId) => {
     if (!indexes.has(vaultId)) {
-      const storage = scopeStorage(replica.cache('search'), `${vaultId}/`);
-      indexes.set(vaultId, createVaultIndex({ storage, vault: replica.vault(vaultId), pace }));
+      indexes.set(
+        vaultId,
+        createVaultIndex({ storage: storageOf(vaultId), vault: withLiveEdits(replica, vaultId), pace }),
+      );
     }
     return indexes.get(vaultId);
   };
 
-  /** Runs a task of an index. A failure, such as full storage, is kept for the next query to report. */
-  const run = (vaultId, task) => {
-    if (stopping.signal.aborted) return undefined;
-    const work = indexOf(vaultId)
-      [task]()
-      .then(
-        () => task === 'catchUp' && failures.delete(vaultId),
-        (error) => failures.set(vaultId, error),
-      );
-    running.add(work);
-    return work.finally(() => running.delete(work));
+  const attempt = async (vaultId, task) => {
+    try {
+      await task(indexOf(vaultId));
+      // The replica erases a vault's index with the vault, but not what was being written at that moment.
+      if (!replica.vaults.some(({ id }) => id === vaultId))
+        await storageOf(vaultId).keys().then(storageOf(vaultId).remove);
+    } catch (error) {
+      failures.set(vaultId, error);
+    }
   };
 
+  /** Works on an index. A failure, such as full storage, is kept for the next query to report. */
+  const run = async (vaultId, task) => {
+    if (stopping.signal.aborted) return;
+    const work = attempt(vaultId, task);
+    running.add(work);
+    await work;
+    running.delete(work);
+  };
+
+  const catchUp = (vaultId) => run(vaultId, (index) => index.catchUp().then(() => failures.delete(vaultId)));
+
   const update = async (vaultId) => {
-    await run(vaultId, 'catchUp');
-    await run(vaultId, 'compact');
+    await catchUp(vaultId);
+    await run(vaultId, (index) => index.compact());
   };
 
   const updateChanged = async () => {
@@ -62,7 +76,16 @@ export const createSearch = (replica, { quietMs = QUIET_MS } = {}) => {
   const schedule = (vaultId) => {
     if (vaultId) changed.add(vaultId);
     clearTimeout(timer);
-    timer = setTimeout(updateChanged, quietMs);
+    if (!stopping.signal.aborted) timer = setTimeout(updateChanged, quietMs);
+  };
+
+  const awaitFreshNotes = async (vaultId, count) => {
+    schedule(vaultId);
+    const indexing = catchUp(vaultId);
+    if (count > FEW_NOTES) return;
+    let patience;
+    await Promise.race([indexing, new Promise((resolve) => (patience = setTimeout(resolve, LONGEST_WAIT_MS)))]);
+    clearTimeout(patience);
   };
 
   const readNotes = async (vault, ids, signal) => {
@@ -92,23 +115,14 @@ export const createSearch = (replica, { quietMs = QUIET_MS } = {}) => {
      */
     async query(vaultId, text, { limit, signal } = {}) {
       const query = parseQuery(text);
-      const { withView } = indexOf(vaultId);
-      const behind = await withView(({ waiting }) => waiting.length);
-      if (behind > 0) {
-        schedule(vaultId);
-        let patience;
-        const timeOut = new Promise(
-          (resolve) => (patience = setTimeout(resolve, behind > FEW_NOTES ? 0 : LONGEST_WAIT_MS)),
-        );
-        await Promise.race([run(vaultId, 'catchUp'), timeOut]);
-        clearTimeout(patience);
-      }
       const vault = replica.vault(vaultId);
-      return withView(async ({ index, waiting }) => ({
-        results: await searchNotes(query, { index, limit, readNotes: (ids) => readNotes(vault, ids, signal) }),
-        pending: waiting.length,
-        error: waiting.length > 0 ? failures.get(vaultId) : undefined,
-      }));
+      // If a part of the index turns out broken this runs again, and so waits for that part too.
+      return indexOf(vaultId).withView(async (view, refresh) => {
+        if (view.waiting.length > 0) await awaitFreshNotes(vaultId, view.waiting.length);
+        const { index, waiting } = refresh();
+        const results = await searchNotes(query, { index, limit, readNotes: (ids) => readNotes(vault, ids, signal) });
+        return { results, pending: waiting.length, error: waiting.length > 0 ? failures.get(vaultId) : undefined };
+      });
     },
 
     /** Stops indexing. Wait for it before closing or wiping the replica, so that nothing is written afterwards. */

@@ -47,12 +47,12 @@ export const createVaultIndex = ({ storage, vault, pace }) => {
 
   const load = shared(() => Promise.all([vault.load(), segments ?? readHeads()]));
 
-  /** Runs `work` on the current view. A segment that turns out broken is dropped, and its notes wait again. */
+  /** Runs `work(view, refresh)`, and again without any segment that turns out broken, whose notes then wait. */
   const withView = async (work) => {
     await load();
     for (;;) {
       try {
-        return await work(view());
+        return await work(view(), view);
       } catch (error) {
         if (!(error instanceof BrokenSegment)) throw error;
         replace([error.segment]);
