@@ -1,0 +1,178 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { createTabs, openDevice, reaches } from './support.js';
+import { startServer } from '../../../server/__tests__/harness.js';
+import { backUp, shareNote } from '../../../server/realtime/__tests__/support.js';
+import { weave } from '../weave.js';
+
+let server;
+before(async () => (server = await startServer()));
+after(() => server.close());
+
+const pairOn = async (t, body) => {
+  const shared = await shareNote(server, body);
+  const [ann, bob] = await Promise.all(
+    [shared.owner, shared.guest].map((account) => openDevice(t, server, account, shared.note)),
+  );
+  return { ...shared, ann, bob };
+};
+const bodiesOf = async ({ vault }) => {
+  const notes = vault.entries().filter(({ kind }) => kind === 'note');
+  const bodies = await vault.readBodies(notes.map(({ id }) => id));
+  return Object.fromEntries(notes.map(({ path }, at) => [path, bodies[at]]));
+};
+
+test('a shared note is on the guest’s device without being opened, and follows changes', async (t) => {
+  const { bob, owner, note, read } = await pairOn(t, 'first');
+  assert.deepEqual(
+    bob.replica.shared.map(({ id, title, role }) => ({ id, title, role })),
+    [{ id: note.id, title: 'Plan', role: 'edit' }],
+  );
+  await owner.save(await read(), 'second');
+  await bob.replica.sync();
+  assert.equal(await (await bob.restart({ isOffline: true })).read(), 'second');
+});
+
+test('a deletion made offline survives a kill, and drains without the note being opened', async (t) => {
+  const { ann, bob } = await pairOn(t, 'keep drop');
+  bob.setOffline(true);
+  const session = await bob.open();
+  session.text.delete(4, 5);
+  await session.flush();
+
+  const again = await bob.restart({ isOffline: true });
+  assert.equal(again.replica.status.queued, 1);
+  again.setOffline(false);
+  await again.replica.sync();
+  assert.equal(again.replica.status.queued, 0);
+  await ann.replica.sync();
+  assert.equal(await ann.read(), 'keep');
+});
+
+test('offline edits of the same words merge, with no conflict copy', async (t) => {
+  const { ann, bob, read } = await pairOn(t, 'one\r\ntwo\r\n');
+  await ann.edit((text) => text.replace('two', 'two ann'));
+  await bob.edit((text) => text.replace('two', 'bob two'));
+  for (const device of [ann, bob, ann]) await device.replica.sync();
+
+  const merged = 'one\r\nbob two ann\r\n';
+  assert.deepEqual(await bodiesOf(ann), { 'Private/Plan.md': merged });
+  assert.deepEqual([await bob.read(), (await read()).body], [merged, merged]);
+});
+
+test('a long offline session is stored in few pieces, and reads back whole', async (t) => {
+  const { bob, read } = await pairOn(t, '');
+  for (let count = 0; count < 250; count += 1) {
+    await bob.edit((text) => `${text}${count},`);
+    if (count < 120) await bob.replica.sync();
+  }
+  const text = await bob.read();
+  assert.ok([...bob.values.keys()].filter((key) => key.includes('/live/')).length < 100);
+
+  const again = await bob.restart();
+  assert.deepEqual([await again.read(), (await read()).body], [text, text]);
+});
+
+test('an edit queued before the note was shared replays by its etag first', async (t) => {
+  const [owner, guest] = await Promise.all([server.signUp(), server.signUp()]);
+  const note = await owner.addNote(await owner.addVault(), 'Plan.md', 'text');
+  const ann = await openDevice(t, server, owner, note);
+  await ann.edit((text) => `queued ${text}`);
+  await owner.ok('POST', `/documents/${note.id}/collaborators`, { email: guest.email, role: 'edit' });
+  assert.equal(await ann.open(), undefined);
+
+  await ann.replica.sync();
+  assert.equal((await ann.join()).text.toString(), 'queued text');
+  assert.deepEqual(ann.replica.conflicts, []);
+});
+
+test('after a restore from backup the histories are not merged, and the device’s text is kept as a copy', async (t) => {
+  const { ann, bob, owner, vault, read } = await pairOn(t, 'old');
+  const restore = await backUp(server, vault);
+  await bob.edit((text) => `${text} acknowledged`);
+  await bob.replica.sync();
+  await bob.edit((text) => `${text} unsent`);
+  await restore();
+  await owner.save(await read(), 'old acknowledged');
+
+  await bob.replica.sync();
+  assert.equal(await bob.read(), 'old acknowledged');
+  assert.equal((await bob.replica.exportChanges())[0].body, 'old acknowledged unsent');
+  await ann.replica.sync();
+  assert.deepEqual(await bodiesOf(ann), { 'Private/Plan.md': 'old acknowledged' });
+});
+
+test('unsent edits from another epoch become one conflict copy, however many tabs hold them', async (t) => {
+  const [owner, guest] = await Promise.all([server.signUp(), server.signUp()]);
+  const vault = await owner.addVault();
+  const note = await owner.addNote(vault, 'Plan.md', 'text');
+  const restore = await backUp(server, vault);
+  const invite = () => owner.ok('POST', `/documents/${note.id}/collaborators`, { email: guest.email, role: 'edit' });
+  await invite();
+  const shared = { values: new Map(), tabs: createTabs() };
+  const tabs = [await openDevice(t, server, owner, note, shared), await openDevice(t, server, owner, note, shared)];
+  for (const tab of tabs) tab.setOffline(true);
+  const sessions = await Promise.all(tabs.map((tab) => tab.open()));
+  sessions[0].text.insert(0, 'unsent ');
+  await sessions[0].flush();
+  await restore();
+  await invite();
+
+  for (const tab of tabs) tab.setOffline(false);
+  await Promise.all(sessions.map((session) => reaches(session, { status: 'reset' })));
+  await tabs[0].replica.sync();
+  assert.deepEqual(await bodiesOf(tabs[0]), { 'Plan.md': 'text', 'Plan (conflict).md': 'unsent text' });
+});
+
+test('edits of a shared note that was deleted elsewhere stay in the vault', async (t) => {
+  const { ann, owner, address } = await pairOn(t, 'text');
+  await ann.edit((text) => `edited ${text}`);
+  await owner.ok('DELETE', address);
+  await ann.replica.sync();
+  assert.deepEqual(await bodiesOf(ann), { 'Private/Plan (conflict).md': 'edited text' });
+});
+
+test('edits of a shared note whose vault was deleted elsewhere can be exported', async (t) => {
+  const { ann, owner, vault } = await pairOn(t, 'text');
+  await ann.edit((text) => `edited ${text}`);
+  await owner.ok('DELETE', `/vaults/${vault.id}`);
+  await ann.replica.sync();
+  assert.equal((await ann.replica.exportChanges())[0].body, 'edited text');
+});
+
+test('a save that could not be stored is not made twice by the next one', async (t) => {
+  const { bob, note } = await pairOn(t, 'a');
+  bob.disk.isFull = true;
+  await assert.rejects(bob.vault.saveNote(note.id, { base: 'a', body: 'ab' }), { code: 'storage_full' });
+  bob.disk.isFull = false;
+  assert.equal((await bob.vault.saveNote(note.id, { base: 'a', body: 'abc' })).body, 'abc');
+});
+
+test('a stored piece that cannot be read is fetched again, and unsent edits survive it', async (t) => {
+  const { bob, read } = await pairOn(t, 'text');
+  await bob.edit((text) => `unsent ${text}`);
+  for (const key of bob.values.keys()) if (key.includes('/kept/')) bob.values.set(key, '{"seq":');
+
+  const again = await bob.restart();
+  await again.replica.sync();
+  assert.deepEqual([await again.read(), (await read()).body], ['unsent text', 'unsent text']);
+});
+
+test('weaving two edits keeps every word that either added', () => {
+  const places = fc.array(fc.nat(6), { maxLength: 4 });
+  const withWords = (at, mark) =>
+    at.reduce((words, place, n) => words.toSpliced(place, n % 2, mark.repeat(n + 1)), [...'abcdef']).join(' ');
+  fc.assert(
+    fc.property(places, places, (left, right) => {
+      const [mine, theirs] = [withWords(left, 'X'), withWords(right, '😀')];
+      const woven = weave('a b c d e f', mine, theirs);
+      assert.equal(woven.split('X').length, mine.split('X').length);
+      assert.equal(woven.split('😀').length, theirs.split('😀').length);
+      assert.doesNotMatch(woven, /<<<|\ufffd/);
+    }),
+    { seed: 11 },
+  );
+});
