@@ -34,7 +34,7 @@ test('text files import offline, and what is skipped is listed with its cause', 
     'Taken.md': 'theirs',
     'Windows.md': '\ufeffone\r\ntwo',
   });
-  await device.text('Imported 2 notes. 1 was already here. 3 skipped.').waitFor();
+  await device.text('Imported 2 notes. 1 was already here. Skipped 3.').waitFor();
   for (const cause of ['legacy encoding', 'Put attachments in a zip', 'already has this name'])
     await device.page.getByText(cause).waitFor();
   await device.assertAccessible();
@@ -52,7 +52,7 @@ test('a zip keeps its folders and attachments, and importing it twice adds nothi
   await device.pickFiles('Choose files', { 'vault.zip': zip });
   await device.text('Imported 2 notes and 1 attachment.').waitFor();
   await device.pickFiles('Import more', { 'broken.zip': zip.slice(0, 40), 'vault.zip': zip });
-  await device.text('Imported 0 notes. 3 were already here. 1 skipped.').waitFor();
+  await device.text('Imported 0 notes. 3 were already here. Skipped 1.').waitFor();
   await device.page.getByText('not a readable zip').waitFor();
   await device.choose('Done');
 
@@ -80,7 +80,7 @@ test('a Free account at its limit is told why a note was left out, and why it ca
   const notes = Array.from({ length: PLANS.free.documents + 1 }, (_, n) => [`Many/${n}.md`, `${n}`]);
 
   await device.pickFiles('Choose files', { 'many.zip': zipOf(Object.fromEntries(notes)) });
-  await device.text('Imported 500 notes. 1 skipped.').waitFor();
+  await device.text('Imported 500 notes. Skipped 1.').waitFor();
   await device.choose('Done');
 
   await device.button('Many, 500 notes').click();

@@ -36,7 +36,7 @@ test('an offline edit is counted in the banner, survives a reload, and reaches t
   assert.deepEqual(await onServer(), { 'Plan.md': 'Sow peas' });
 
   await device.setOffline(false);
-  await device.page.getByText(/queued change|Offline/).waitFor({ state: 'hidden' });
+  await device.page.getByRole('button', { name: /queued change|Offline/ }).waitFor({ state: 'hidden' });
   await serverHolds({ 'Plan.md': 'Sow peas and beans' });
 });
 

@@ -37,6 +37,7 @@ test('a new note’s link shows in the backlinks of its target, and its tag in t
 test('one tap gives a new note that takes typing at once', async () => {
   const { device, serverHolds } = await open({ 'Untitled.md': 'Earlier' });
 
+  await device.button('Untitled').waitFor();
   await device.button('New note').click();
   await device.field('Note text').and(device.page.locator(':focus')).waitFor();
   await device.page.keyboard.type('A thought');

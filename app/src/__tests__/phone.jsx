@@ -16,6 +16,8 @@ export const PASSWORD = 'correct horse battery';
 const realFetch = globalThis.fetch;
 
 beforeEach(async () => {
+  // A real server answers in its own time, so React is left to draw as it does on a phone, and not inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   globalThis.fetch = realFetch;
   await AsyncStorage.clear();
 });

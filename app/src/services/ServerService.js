@@ -1,4 +1,5 @@
 import { createClient, openReplica } from 'markdown-vault/sdk';
+import { createLive } from 'markdown-vault/sdk/live/index.js';
 
 import { MemoryService } from './MemoryService';
 import { CLIENT_PARTS, createReplicaParts } from './platform';
@@ -23,7 +24,12 @@ export const ServerService = {
   /** Opens an account's client and its notes on this device, without touching the network. */
   async open({ server, ...session }, onSession) {
     const client = createClient({ ...CLIENT_PARTS, onSession, session, url: server });
-    const replica = await openReplica({ ...createReplicaParts(), account: session.user.email, client });
+    const replica = await openReplica({
+      ...createReplicaParts(),
+      account: session.user.email,
+      client,
+      live: createLive,
+    });
     const memory = MemoryService.within(replica.cache('app'));
 
     return { client, lastPlace: await memory.read('place'), memory, replica };

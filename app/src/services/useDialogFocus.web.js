@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-/** Returns the ref of a dialog that takes the keyboard's focus while it is on top, and closes on Escape. */
+/** Returns the ref of a dialog that takes the keyboard's focus while it is on top, gives it back, and closes on Escape. */
 export const useDialogFocus = (onClose) => {
   const dialog = useRef(null);
+  const [opener] = useState(() => document.activeElement);
   const onTop = useIsFocused();
   const handleKey = useEffectEvent(({ key, isComposing }) => key === 'Escape' && !isComposing && onClose());
 
@@ -24,6 +25,8 @@ export const useDialogFocus = (onClose) => {
       document.removeEventListener('focusin', takeFocus);
     };
   }, [onTop]);
+
+  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
 
   return dialog;
 };

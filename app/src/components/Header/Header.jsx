@@ -23,12 +23,12 @@ export const Header = ({ actions, back = true, title }) => {
       <BlurView intensity={60} style={style.fill} tint={token('$theme')} />
       <View style={[style.fill, style.veil]} />
       <View row style={style.bar}>
-        <View row style={style.side}>
+        <View row style={[style.side, !title && style.balanced]}>
           {back && (
             <IconButton icon={GLYPHS.back} label={WORDS.back} onPress={() => navigation.goBack()} variant="primary" />
           )}
         </View>
-        <View style={style.middle}>
+        <View style={title && style.title}>
           {typeof title === 'string' ? (
             <Text aria-level={1} bold lines={1} maxFontSizeMultiplier={TITLE_FONT_SCALE} role="heading">
               {title}
@@ -37,7 +37,7 @@ export const Header = ({ actions, back = true, title }) => {
             (title ?? <Wordmark />)
           )}
         </View>
-        <View row style={[style.side, style.actions]}>
+        <View row style={[style.side, style.actions, !title && style.twoButtons]}>
           {actions}
         </View>
       </View>

@@ -7,8 +7,10 @@ export const style = StyleSheet.create({
   // Android draws no blur here, so text would show through a veil.
   veil: { backgroundColor: Platform.OS === 'android' ? '$colorBase' : '$colorVeil' },
   bar: { height: '$headerHeight', paddingHorizontal: 10 },
-  // Both sides start from room for two buttons, which centres the middle unless one of them needs more.
-  side: { flexGrow: 1, flexShrink: 0, minWidth: '$touchSize' },
-  middle: { flexShrink: 1, paddingHorizontal: '$spaceXS' },
+  side: { flexGrow: 1, minWidth: '$touchSize' },
   actions: { justifyContent: 'flex-end' },
+  // Equal sides centre the wordmark. On the smallest phones the left one gives way.
+  balanced: { flexBasis: '$touchSize * 2', flexShrink: 1 },
+  twoButtons: { minWidth: '$touchSize * 2' },
+  title: { flexShrink: 1, paddingHorizontal: '$spaceXS' },
 });

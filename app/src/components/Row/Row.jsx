@@ -7,7 +7,8 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 /**
- * A list row: round icon, title, caption, and `meta` (a date) on the right. With `tile` it is a settings row.
+ * A list row: round icon, title, caption, and `meta` (a date) on the right. With `tile` it is a settings row,
+ * and `ruled` parts it from the next one.
  * `trailing` holds controls of its own, so it sits beside the pressable part and not inside it.
  */
 export const Row = ({
@@ -18,6 +19,7 @@ export const Row = ({
   icon,
   meta,
   onPress,
+  ruled = false,
   style: extra,
   tile = false,
   title,
@@ -56,6 +58,7 @@ export const Row = ({
         {tile && onPress && !trailing && <Icon name={GLYPHS.forward} />}
       </Body>
       {trailing}
+      {ruled && <View style={style.rule} />}
     </View>
   );
 };
@@ -68,6 +71,7 @@ Row.propTypes = {
   icon: PropTypes.string,
   meta: PropTypes.string,
   onPress: PropTypes.func,
+  ruled: PropTypes.bool,
   style: PropTypes.any,
   tile: PropTypes.bool,
   title: PropTypes.node,

@@ -2,7 +2,7 @@ import StyleSheet from 'react-native-extended-stylesheet';
 
 export const style = StyleSheet.create({
   body: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 12, minHeight: 56, paddingVertical: '$spaceS' },
-  settings: { gap: '$spaceM' },
+  settings: { gap: '$spaceM', paddingVertical: 10 },
   badge: {
     alignItems: 'center',
     backgroundColor: '$colorBorder',
@@ -13,6 +13,14 @@ export const style = StyleSheet.create({
   },
   tile: { borderRadius: '$borderRadius', height: 36, width: 36 },
   accent: { backgroundColor: '$colorAccent' },
+  rule: {
+    backgroundColor: '$colorBorder',
+    bottom: 0,
+    height: '$borderWidth',
+    left: 52,
+    position: 'absolute',
+    right: 0,
+  },
   line: { gap: '$spaceS' },
   title: { flex: 1 },
 });

@@ -8,13 +8,12 @@ export const style = StyleSheet.create({
     paddingHorizontal: '$spaceXXS',
   },
   target: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     minHeight: '$touchSize',
     minWidth: '$touchSize',
     paddingHorizontal: '$spaceXXS',
     paddingVertical: '$spaceXS',
   },
-  option: { borderRadius: 6, flexGrow: 1, justifyContent: 'center', paddingHorizontal: 12 },
+  option: { borderRadius: 6, flexGrow: 1, justifyContent: 'center', paddingHorizontal: '$spaceXS' },
   chosen: { backgroundColor: '$colorContent' },
 });

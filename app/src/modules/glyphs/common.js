@@ -21,7 +21,7 @@ export const common = {
   more: 'dots-horizontal',
   move: 'folder-move-outline',
   newFolder: 'folder-plus-outline',
-  newNote: 'pencil-plus-outline',
+  newNote: 'square-edit-outline',
   note: 'text',
   notes: 'text-box-outline',
   offline: 'cloud-off-outline',

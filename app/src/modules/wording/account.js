@@ -6,6 +6,13 @@ export const account = {
   signIn: {
     title: 'Your notes, where you keep them.',
     caption: 'Plain Markdown that works offline and syncs with a server that you choose.',
+    sample: {
+      after: ' in March. ',
+      before: 'Sow after the ',
+      link: '[[last frost]]',
+      tag: '#spring',
+      title: '# Garden plan',
+    },
     mode: 'Sign in or create an account',
     signIn: 'Sign in',
     signUp: 'Create account',

@@ -8,6 +8,7 @@ export const vaults = {
   vaults: {
     title: 'My vaults',
     create: 'New vault',
+    add: 'Add a vault',
     createFirst: 'Create a vault',
     name: 'Vault name',
     rename: 'Rename vault',
@@ -42,6 +43,7 @@ export const vaults = {
     newNoteHere: 'New note here',
     newFolder: 'New folder',
     newFolderHere: 'New folder here',
+    startWriting: 'Start writing',
     untitled: 'Untitled',
     name: 'Name',
     folderName: 'Folder name',
@@ -55,7 +57,7 @@ export const vaults = {
     createNamedCaption: 'A new note with this name',
     folderLabel: (name, count) => `${name}, ${notes(count)}`,
     emptyTitle: 'Write your first note',
-    emptyCaption: 'Or bring the ones you have. Folders, links and tags come with them.',
+    emptyCaption: 'Or import the ones you have, with their folders, links and tags.',
     renameTitle: { file: 'Rename file', folder: 'Rename folder', note: 'Rename note' },
     move: 'Move',
     moveTitle: (name) => `Move “${name}” to`,
@@ -67,7 +69,7 @@ export const vaults = {
     taken: (name) => `“${name}” already exists in that folder. Choose another name.`,
     rewriteQuestion: (count) => ({
       title: 'Update links?',
-      message: `${notes(count)} ${count === 1 ? 'links' : 'link'} here. Links that would break can be pointed at the new place, keeping their aliases and headings.`,
+      message: `This would break links in ${notes(count)}. They can be pointed at the new place, keeping their aliases and headings.`,
       action: 'Update links',
       cancel: 'Leave them as they are',
     }),
@@ -108,7 +110,7 @@ export const vaults = {
       [
         `Imported ${notes(imported)}${files > 0 ? ` and ${countOf(files, 'attachment')}` : ''}.`,
         unchanged > 0 && `${formatNumber(unchanged)} ${unchanged === 1 ? 'was' : 'were'} already here.`,
-        skipped.length > 0 && `${formatNumber(skipped.length)} skipped.`,
+        skipped.length > 0 && `Skipped ${formatNumber(skipped.length)}.`,
       ]
         .filter(Boolean)
         .join(' '),

@@ -41,10 +41,18 @@ export const Settings = ({ navigation }) => {
         caption={WORDS.settings.planCaption[user.plan](totalNotes(vaults))}
         icon={GLYPHS.pro}
         onPress={goTo('Upgrade')}
+        ruled
         tile
         title={WORDS.settings.plan[user.plan]}
       />
-      <Row caption={user.email} icon={GLYPHS.account} onPress={goTo('Account')} tile title={WORDS.settings.account} />
+      <Row
+        caption={user.email}
+        icon={GLYPHS.account}
+        onPress={goTo('Account')}
+        ruled
+        tile
+        title={WORDS.settings.account}
+      />
       <Row
         caption={WORDS.settings.integrationsCaption}
         icon={GLYPHS.integrations}
@@ -58,6 +66,7 @@ export const Settings = ({ navigation }) => {
         caption={syncNewsOf({ conflicts, status, vaults })?.text ?? WORDS.sync.short.synced(status.lastSyncAt)}
         icon={GLYPHS.syncing}
         onPress={goTo('Queue')}
+        ruled
         tile
         title={WORDS.queue.title}
       />
@@ -78,7 +87,7 @@ export const Settings = ({ navigation }) => {
       />
 
       <Heading level={3}>{WORDS.settings.device}</Heading>
-      <Row caption={session.server} icon={GLYPHS.server} tile title={WORDS.signIn.server} />
+      <Row caption={session.server} icon={GLYPHS.server} ruled tile title={WORDS.signIn.server} />
       <Row icon={GLYPHS.signOut} onPress={handleSignOut} tile title={WORDS.settings.signOut} />
     </Screen>
   );

@@ -1,6 +1,8 @@
 import { View } from '@satoshi-ltd/nano-design';
 import { useRef, useState } from 'react';
+import { Dimensions } from 'react-native';
 
+import { Sample } from './components/Sample';
 import { ServerChoice } from './components/ServerChoice';
 import { faultsOf } from './modules/faultsOf';
 import { useServerChoice } from './modules/useServerChoice';
@@ -10,6 +12,7 @@ import { useApp, useTask } from '../../contexts';
 import { GLYPHS, messageOf, WORDS } from '../../modules';
 import { DeviceService, ServerService } from '../../services';
 
+const ROOM_FOR_SAMPLE = 800;
 const MODES = [
   { label: WORDS.signIn.signIn, value: false },
   { label: WORDS.signIn.signUp, value: true },
@@ -17,6 +20,8 @@ const MODES = [
 
 export const SignIn = () => {
   const { settings, startSession } = useApp();
+  // Read once, or the picture would go, and the form jump, when a keyboard shortens the window.
+  const [{ height }] = useState(() => Dimensions.get('window'));
   const choice = useServerChoice();
   const passwordInput = useRef(null);
   const [creating, setCreating] = useState(false);
@@ -60,6 +65,7 @@ export const SignIn = () => {
   return (
     <Screen back={false}>
       <View style={style.form}>
+        {height >= ROOM_FOR_SAMPLE && <Sample />}
         <View style={style.intro}>
           <Text aria-level={1} bold role="heading" serif size="display">
             {WORDS.signIn.title}

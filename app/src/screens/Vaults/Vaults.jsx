@@ -2,6 +2,7 @@ import { View } from '@satoshi-ltd/nano-design';
 import { SHARED } from 'markdown-vault/sdk';
 import PropTypes from 'prop-types';
 
+import { AddVault } from './components/AddVault';
 import { NoVaults } from './components/NoVaults';
 import { ProOffer } from './components/ProOffer';
 import { Shortcuts } from './components/Shortcuts';
@@ -43,6 +44,7 @@ export const Vaults = ({ navigation }) => {
                 vault={vault}
               />
             ))}
+            <AddVault onPress={createVault} />
           </View>
           {user.plan === 'free' && <ProOffer />}
         </>

@@ -10,5 +10,13 @@ export const style = StyleSheet.create({
   cell: { padding: '$spaceXS', width: '50%' },
   narrowCell: { width: '33.33%' },
   vault: { flexGrow: 1 },
+  add: {
+    alignItems: 'center',
+    backgroundColor: '$colorBase',
+    borderColor: '$colorRule',
+    borderStyle: 'dashed',
+    borderWidth: '$borderWidth',
+    justifyContent: 'center',
+  },
   menu: { position: 'absolute', right: '$spaceS', top: 10 },
 });

@@ -1,19 +1,11 @@
-import { isInside } from 'markdown-vault/core/paths.js';
-
 import { WORDS } from '../../../modules';
 
-const countLinkingNotes = (catalog, entry) => {
-  const moved = entry.kind === 'folder' ? catalog.entries().filter(({ path }) => isInside(path, entry.path)) : [entry];
-
-  return new Set(moved.flatMap(({ id }) => catalog.backlinks(id))).size;
-};
-
-/** Gives an entry a new path, first offering to rewrite the links to it. Gives the path, or undefined if called off. */
+/** Gives an entry a new path, first offering to rewrite the links that this would break. Gives the path, or undefined if called off. */
 export const relocate = async ({ dialogs, replica, toast, vaultId }, entry, path) => {
   if (path === undefined || path === entry.path) return undefined;
   const vault = replica.vault(vaultId);
 
-  const linking = countLinkingNotes(vault.catalog, entry);
+  const linking = vault.countBrokenLinks(entry.path, path);
   const rewriteLinks = linking > 0 && (await dialogs.confirm(WORDS.notes.rewriteQuestion(linking)));
   if (rewriteLinks === undefined) return undefined;
 

@@ -48,6 +48,8 @@ export const Browser = ({ downloading, tag: wantedTag, vaultId }) => {
     };
   }, [actions, navigation, reveal, toggle, vaultId]);
 
+  const handleTag = (next) => navigation.setParams({ tag: next || undefined });
+
   const handleSubmit = () => {
     const [best] = typed.trim() ? view.catalog.find(typed, 1) : [];
     if (best) handlers.open(best);
@@ -59,8 +61,11 @@ export const Browser = ({ downloading, tag: wantedTag, vaultId }) => {
     return (
       <ScrollView contentContainerStyle={style.grow}>
         <EmptyState caption={WORDS.notes.emptyCaption} icon={GLYPHS.newNote} title={WORDS.notes.emptyTitle}>
-          <Button onPress={() => navigation.navigate('Import', { vaultId })}>{WORDS.importing.title}</Button>
-          <Button onPress={handlers.newFolder} variant="quiet">
+          <Button onPress={actions.createNote}>{WORDS.notes.startWriting}</Button>
+          <Button onPress={() => navigation.navigate('Import', { vaultId })} variant="quiet">
+            {WORDS.importing.title}
+          </Button>
+          <Button onPress={handlers.newFolder} variant="plain">
             {WORDS.notes.newFolder}
           </Button>
         </EmptyState>
@@ -76,15 +81,13 @@ export const Browser = ({ downloading, tag: wantedTag, vaultId }) => {
           label={WORDS.notes.find}
           onChangeText={setTyped}
           onSubmitEditing={handleSubmit}
-          style={style.gutter}
+          style={style.find}
           value={typed}
         />
-        {!query && (
-          <TagChips chosen={tag} onChoose={(next) => navigation.setParams({ tag: next || undefined })} tags={tags} />
-        )}
         <Rows
           handlers={handlers}
-          key={query ? 'matches' : `tag ${tag}`}
+          key={query ? 'matches' : 'browsing'}
+          ListHeaderComponent={query ? undefined : <TagChips chosen={tag} onChoose={handleTag} tags={tags} />}
           onRefresh={refresh.run}
           refreshing={refresh.busy}
           rows={main}
