@@ -11,7 +11,7 @@ export const lockInfo = (scope = 'exclusive') =>
   `<lockinfo xmlns="DAV:"><lockscope><${scope}/></lockscope><locktype><write/></locktype><owner>editor</owner></lockinfo>`;
 
 /** A new account and vault, and a WebDAV client that is signed in to it. */
-export const mount = async (server, { plan = 'pro' } = {}) => {
+export const mount = async (server, { plan } = {}) => {
   const account = await server.signUp({ plan });
   const vault = await account.addVault();
   const { id: passwordId, secret } = await server.app.credentials.issue(account.user.id, 'webdav');
