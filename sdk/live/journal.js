@@ -107,8 +107,10 @@ export const createJournal = ({ storage, newId }, head, onUpdate) => {
 
     if (news) await keep(news);
     arrived.splice(0, count);
-    await storage.write(edits.map(([key, { update }]) => [key, encode(update)]));
-    for (const [, edit] of edits) edit.isStored = true;
+    for (const [key, edit] of edits) {
+      await storage.write([[key, encode(edit.update)]]);
+      edit.isStored = true;
+    }
     if (whole) await keep(whole);
     await storage.remove(stale);
     for (const key of stale) spentKeys.delete(key) || keptKeys.delete(key);

@@ -12,6 +12,7 @@ export const malformed = (what) => new VaultError(400, 'invalid_message', `The $
 
 const isPlainText = (struct) =>
   struct instanceof Y.GC ||
+  struct instanceof Y.Skip ||
   ((struct.content instanceof Y.ContentString || struct.content instanceof Y.ContentDeleted) &&
     (struct.parent === null || struct.parent === LIVE.textName) &&
     struct.parentSub === null);

@@ -8,5 +8,6 @@ export default ({ buffer, byteOffset, length }) => {
     return `embed:${places.get(target)}`;
   };
   const html = renderNote(Buffer.from(buffer, byteOffset, length).toString(), { resolveImage });
-  return { html, targets: [...places.keys()] };
+  // A wide table scrolls, which a keyboard must be able to do too.
+  return { html: html.replaceAll('<table>', '<table tabindex="0">'), targets: [...places.keys()] };
 };

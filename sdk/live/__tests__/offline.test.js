@@ -3,9 +3,10 @@ import { after, before, test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { createTabs, openDevice, reaches } from './support.js';
+import { openDevice, reaches } from './support.js';
 import { startServer } from '../../../server/__tests__/harness.js';
 import { backUp, shareNote } from '../../../server/realtime/__tests__/support.js';
+import { createTabs } from '../../__tests__/support/tabs.js';
 import { weave } from '../weave.js';
 
 let server;

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
-import { createTabs, openDevice, reaches, shows } from './support.js';
+import { openDevice, reaches, shows } from './support.js';
 import { LIMITS } from '../../../core/limits.js';
 import { LIVE } from '../../../core/live.js';
 import { startServer } from '../../../server/__tests__/harness.js';
 import { shareNote, until } from '../../../server/realtime/__tests__/support.js';
+import { createTabs } from '../../__tests__/support/tabs.js';
 
 let server;
 before(async () => (server = await startServer()));

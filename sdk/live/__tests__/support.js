@@ -4,21 +4,7 @@ import WebSocket from 'ws';
 
 import { until } from '../../../server/realtime/__tests__/support.js';
 import { createClient, createMemoryStorage, openReplica, SHARED } from '../../index.js';
-import { createLocks } from '../../storage/tabs.js';
 import { createLive } from '../index.js';
-
-/** What browser tabs share: locks, and a channel on which each hears the others. */
-export const createTabs = () => {
-  const listeners = new Set();
-  return {
-    lock: createLocks(),
-    join(_name, listener) {
-      listeners.add(listener);
-      const post = (message) => listeners.forEach((other) => other !== listener && setImmediate(other, message));
-      return { post, close: () => listeners.delete(listener) };
-    },
-  };
-};
 
 /**
  * A device that has one shared note. `network.isMuted` makes its sockets half-open: they look connected and carry
