@@ -11,6 +11,7 @@ import { sendSafeHeaders } from './hosting/headers.js';
 import { guardTransport, transportOptions } from './hosting/transport.js';
 import { createJobs } from './jobs/jobs.js';
 import { readRequests } from './requests.js';
+import { wrongSetting } from './settings.js';
 import { createThrottle } from './throttle.js';
 import { LIMITS } from '../core/limits.js';
 
@@ -42,7 +43,10 @@ export const buildServer = async (settings, { now = Date.now } = {}) => {
     logger: { level: settings.logLevel, serializers: LOGGED, stream: process.stderr },
     logController: new LogController({ disableRequestLogging: true }),
   });
-  const { db, notices, close } = await openDatabase(settings, app.log);
+  const { db, notices, close } = await openDatabase(settings, app.log).catch((error) => {
+    const variable = settings.databaseUrl && error.syscall !== 'mkdir' ? 'MDVAULT_DATABASE_URL' : 'MDVAULT_DATA';
+    throw wrongSetting(variable, `cannot be opened: ${error.message || error.code}`);
+  });
 
   app.decorate('settings', settings);
   app.decorate('db', db);

@@ -13,7 +13,7 @@ export const closeAccount = async (app, userId) => {
     for (const table of ['credentials', 'identities', 'collaborators']) {
       await trx.deleteFrom(table).where('userId', '=', userId).execute();
     }
-    await app.jobs.enqueue(trx, [{ kind: 'erase-account', key: userId }]);
+    await app.jobs.enqueue(trx, [{ kind: 'erase-account', key: userId, ownerId: userId }]);
     return trx
       .updateTable('vaults')
       .set({ name: '', deletedAt })

@@ -7,12 +7,18 @@ import { createNotices } from './notices.js';
 
 const CHANNEL = 'mdvault';
 const RELISTEN_MS = 1000;
+const CONNECT_MS = 20_000;
+// A process that freezes inside a write would otherwise hold that vault's lock for good.
+const IDLE_IN_TRANSACTION_MS = 60_000;
 
 export const openPostgres = async (connectionString, log) => {
   const report = (error) => log.warn(`PostgreSQL: ${error.message}`);
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types }).on('error', report);
+  const connection = { connectionString, connectionTimeoutMillis: CONNECT_MS, keepAlive: true };
+  const pool = new pg.Pool({ ...connection, types, idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_MS });
+  // The pool hears of idle connections only. One that breaks inside a transaction would end the process.
+  pool.on('connect', (client) => client.on('error', report)).on('error', () => {});
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
 
   const origin = randomUUID();
@@ -23,7 +29,7 @@ export const openPostgres = async (connectionString, log) => {
   let listener;
   let retry;
   const listen = async () => {
-    listener = new pg.Client({ connectionString });
+    listener = new pg.Client(connection);
     listener.on('error', report);
     listener.on('end', () => {
       retry = setTimeout(() => listen().catch(report), RELISTEN_MS).unref();

@@ -2,11 +2,14 @@ import { createRequire } from 'node:module';
 
 import swagger from '@fastify/swagger';
 
-import { object, string } from '../schemas.js';
+import { binary, object, string } from '../schemas.js';
 
 export const { version: VERSION } = createRequire(import.meta.url)('../../package.json');
 
-const Refusal = { description: 'A refusal.', ...object({ code: string, message: string }) };
+const Refusal = {
+  description: 'A refusal.',
+  content: { 'application/json': { schema: object({ code: string, message: string }) } },
+};
 
 /** Adds what follows from a route's access rule and holds for every route. */
 const describeRoute = ({ schema, url, route }) => ({
@@ -14,6 +17,8 @@ const describeRoute = ({ schema, url, route }) => ({
   schema: {
     ...schema,
     hide: schema?.hide || !schema?.operationId,
+    ...(schema?.consumes && { body: binary }),
+    ...(schema?.response?.[200] === binary && { produces: schema.produces ?? ['*/*'] }),
     tags: [url.split('/')[1]],
     security: route.config?.access === 'public' ? [] : [{ bearer: [] }],
     response: { ...schema?.response, default: Refusal },

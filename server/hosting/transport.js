@@ -10,7 +10,8 @@ const REQUEST_TIMEOUT_MS = 60 * 60_000;
 const httpsRequired = () => new VaultError(403, 'https_required', 'This server answers only over HTTPS.');
 
 /** A proxy may pass the public path prefix on or cut it off; both reach the same route. */
-const withoutPrefix = (url, basePath) => (url.startsWith(`${basePath}/`) ? url.slice(basePath.length) : url);
+const withoutPrefix = (url, basePath) =>
+  `${url}/`.startsWith(`${basePath}/`) ? url.slice(basePath.length) || '/' : url;
 
 /** Fastify's options for how requests arrive. */
 export const transportOptions = (settings) => ({

@@ -1,6 +1,10 @@
+import { text } from 'node:stream/consumers';
+
 import serveFiles from '@fastify/static';
 
 const HASHED = /[.-][0-9a-f]{32}\b/;
+const NAMES_FILES = /html|css|javascript/;
+const QUOTED_APP_PATH = /(?<=["'`(])\/app(?=[/"'`$])/g;
 const LOOPBACK_SERVERS = ['http', 'ws'].flatMap((scheme) => [`${scheme}://localhost:*`, `${scheme}://127.0.0.1:*`]);
 // Only the app's own scripts run. It may talk to any server that the user names, and show an image that they ask for.
 const POLICY = [
@@ -16,17 +20,26 @@ const POLICY = [
 ].join('; ');
 const page = { config: { access: 'public' }, schema: { hide: true } };
 
+/** The build names its own files from the root of the site, so under a path prefix those names get the prefix too. */
+const underPrefix = (basePath) => async (_request, reply, payload) => {
+  if (!payload?.pipe || !NAMES_FILES.test(reply.getHeader('content-type'))) return payload;
+  reply.removeHeader('content-length');
+  return (await text(payload)).replace(QUOTED_APP_PATH, `${basePath}/app`);
+};
+
 /** The app's web build. Its pages live under /app/, where no API path does. */
 export default async (app) => {
+  const { basePath, webFolder } = app.settings;
   await app.register(serveFiles, {
-    root: app.settings.webFolder,
+    root: webFolder,
     serve: false,
-    preCompressed: true,
+    acceptRanges: false,
+    preCompressed: !basePath,
     suppressWarning: true,
   });
+  if (basePath) app.addHook('onSend', underPrefix(basePath));
 
-  app.get('/', page, (_request, reply) => reply.redirect('app/'));
-  app.get('/app', page, (_request, reply) => reply.redirect('app/'));
+  for (const url of ['/', '/app']) app.get(url, page, (_request, reply) => reply.redirect(`${basePath}/app/`));
   app.get('/app/*', page, ({ params }, reply) => {
     const file = /\.\w+$/.test(params['*']) ? params['*'] : 'index.html';
     reply.header('content-security-policy', POLICY);
