@@ -9,16 +9,22 @@ const SECTION_TOKENS = 20;
 const HEADING_LENGTH = 120;
 const FIRST_WIDE_CHARACTER = 0x2e80;
 
+/** A line that goes on in lower case has only been wrapped. */
+const SENTENCE_END = /[.!?]["')\]]?\s|[。！？；]|\n(?![a-z])/g;
 /** Where text may be cut, best first: paragraphs, lines, sentences, words. */
-const BREAKS = [/\n[ \t\r]*\n/g, /\n/g, /[.!?]["')\]]?\s|[。！？；]/g, /[\s，、]/g];
+const BREAKS = [/\n[ \t\r]*\n/g, /\n/g, SENTENCE_END, /[\s，、]/g];
 const FENCE_OR_HEADING = /^\uFEFF? {0,3}(?:(`{3,}|~{3,})|(#{1,6})[ \t])(.*)/gm;
 
-/** What a model gains nothing from reading. Every repeat is bounded, so that no text is slow to match. */
+/** Markup and what stands in its place. Every repeat is bounded, so that no text is slow to match. */
 const MARKUP = [
-  /(?<=\])\([^\s()]{0,500}(?: "[^"\n]{0,200}")?\)/g,
-  /<\/?(?:a|b|br|code|col|colgroup|d[dlt]|div|em|i|img|li|[ou]l|p|span|strong|su[bp]|t[dhr]|table|tbody|thead)\b[^<>]{0,500}>/gi,
-  /[-=_~:]{3,}|&nbsp;|^#{1,6} /gm,
-  /[*`|[\]>]/g,
+  [/!?\[([^[\]]{0,300})\]\([^\s()]{0,500}(?: "[^"\n]{0,200}")?\)/g, '$1'],
+  [/!?\[\[|\]\]|\*\*|`|\\(?=[_#<>*.()[\]-])/g, ''],
+  [
+    /<\/?(?:a|b|br|code|col|colgroup|d[dlt]|div|em|i|img|li|[ou]l|p|span|strong|su[bp]|t[dhr]|table|tbody|thead)\b[^<>]{0,500}>/gi,
+    ' ',
+  ],
+  [/[-=_~:]{3,}|&nbsp;|\||^\uFEFF?(?:#{1,6} |>)/gm, ' '],
+  [/\s+/g, ' '],
 ];
 
 /** A model-free estimate: about four Latin letters, two other letters or one CJK character to a token. */
@@ -154,11 +160,17 @@ export const splitWindow = (text, window, count) => {
 };
 
 /**
+ * The ranges of a window's sentences, list items and table rows.
+ * @param {string} text the chunk's text
+ * @param {{ start: number, end: number }} window
+ */
+export const sentencesOf = (text, window) =>
+  piecesAt(text, window, cutsAt(text, window, SENTENCE_END))
+    .map((sentence) => trimmed(text, sentence))
+    .filter(hasText);
+
+/**
  * The words of some Markdown without link addresses, table rules and other markup, on one line.
  * @param {string} markdown
  */
-export const proseOf = (markdown) =>
-  MARKUP.reduce((text, pattern) => text.replace(pattern, ' '), markdown)
-    .replace(/\\(?=[_#<.()-])/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+export const proseOf = (markdown) => MARKUP.reduce((text, rule) => text.replace(...rule), markdown).trim();

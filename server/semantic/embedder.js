@@ -27,37 +27,51 @@ export const createEmbedder = async (app) => {
       resourceLimits: { maxYoungGenerationSizeMb: 8 },
       ...options,
     }).on('error', (error) => app.log.error(error.stack));
-  const queries = pool({ maxThreads: 1, idleTimeout: QUERY_IDLE_MS });
-  const background = pool({
-    maxThreads: app.settings.embedThreads,
-    idleTimeout: BACKGROUND_IDLE_MS,
-    // Elsewhere niceness belongs to the whole process.
-    niceIncrement: process.platform === 'linux' ? BACKGROUND_NICENESS : 0,
+  const openPools = () => ({
+    queries: pool({ maxThreads: 1, idleTimeout: QUERY_IDLE_MS }),
+    background: pool({
+      maxThreads: app.settings.embedThreads,
+      idleTimeout: BACKGROUND_IDLE_MS,
+      // Elsewhere niceness belongs to the whole process.
+      niceIncrement: process.platform === 'linux' ? BACKGROUND_NICENESS : 0,
+    }),
   });
+  /** Running tasks may finish, since ending a thread inside the runtime can take the process along. */
+  const close = (pools) => Promise.all(Object.values(pools).map((threads) => threads.close({ force: true })));
 
+  let pools = openPools();
   let measured;
   let failure;
 
   const fail = ({ message }) => {
     const cause = model.local ? 'read from its folder' : 'downloaded or loaded';
-    const text = `The search model ${model.id.split('@')[0]} could not be ${cause}: ${message}`;
+    const text = `The search model could not be ${cause}: ${message}`;
     failure = { error: new VaultError(503, 'model_unavailable', text), retryAt: app.now() + RETRY_LOAD_MS };
     measured = undefined;
     throw failure.error;
   };
-  const run = (threads, method, input) =>
-    threads.run({ method, input }).catch((error) => (error.cause === 'load' ? fail(error) : Promise.reject(error)));
 
-  /** Comes before any other task, so that one thread downloads the model. */
-  const load = async () => {
-    if (failure?.retryAt > app.now()) throw failure.error;
-    const scale = await (measured ??= queries.run({ method: 'measure' }).catch(fail));
+  /** The library remembers a file as missing for as long as its thread lives, so another try needs new threads. */
+  const measure = async () => {
+    if (failure) {
+      const spoilt = pools;
+      pools = openPools();
+      await close(spoilt);
+    }
+    const scale = await pools.queries.run({ method: 'measure' }).catch(fail);
     failure = undefined;
     return scale;
   };
-  const task = (threads, method) => async (input) => {
-    await load();
-    return run(threads, method, input);
+
+  /** Comes before any other task, so that one thread downloads the model. */
+  const load = () => (failure?.retryAt > app.now() ? Promise.reject(failure.error) : (measured ??= measure()));
+
+  const task = (name, method) => async (input) => {
+    const scale = await load();
+    return pools[name].run({ method, input, scale }).catch((error) => {
+      if (error.cause === 'load') fail(error);
+      throw failure?.error ?? error;
+    });
   };
 
   return {
@@ -66,10 +80,9 @@ export const createEmbedder = async (app) => {
     load,
     /** Why the model last failed to load, or null. */
     problem: () => failure?.error.message ?? null,
-    embedQuery: task(queries, 'embedQuery'),
-    embedChunkNow: task(queries, 'embedChunk'),
-    embedChunk: task(background, 'embedChunk'),
-    /** Lets running tasks finish, since ending a thread inside the runtime can take the process along. */
-    close: () => Promise.all([queries, background].map((threads) => threads.close({ force: true }))),
+    embedQuery: task('queries', 'embedQuery'),
+    embedChunkNow: task('queries', 'embedChunk'),
+    embedChunk: task('background', 'embedChunk'),
+    close: () => close(pools),
   };
 };

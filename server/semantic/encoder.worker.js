@@ -4,10 +4,10 @@ import { loadEncoder } from './encoder.js';
 
 let encoder;
 
-/** A pool gives a thread one task at a time. A load that failed is tried again by the next. */
-export default async ({ method, input }) => {
+/** A pool gives a thread one task at a time. */
+export default async ({ method, input, scale }) => {
   encoder ??= await loadEncoder(workerData).catch((error) => {
     throw new Error(error.message, { cause: 'load' });
   });
-  return encoder[method](input);
+  return encoder[method](input, scale);
 };

@@ -62,6 +62,5 @@ export const createIndexes = (app, embedder, cachedBytes = CACHED_BYTES) => {
       reading.set(vaultId, turn);
       return turn;
     },
-    heldVaults: () => [...cache.keys()],
   };
 };

@@ -7,6 +7,7 @@ const BYTES_PER_NOTE = 400;
 /** How many rows the sign filter hands on to be scored in full: this many at least, and more in a large index. */
 const SHORTLIST = 1000;
 const SHORTLIST_SHARE = 0.005;
+const WIDENING = 8;
 
 const resized = (array, length) => {
   const next = new array.constructor(length);
@@ -65,12 +66,23 @@ export const createVectorIndex = (width) => {
 
   const rowsOf = (note) => Array.from({ length: note.count }, (_, n) => note.first + n);
 
-  const rowsNear = (query) => {
-    if (live === 0) return [];
-    const wanted = Math.max(SHORTLIST, live * SHORTLIST_SHARE) * (owners.length / live);
-    return owners.length > wanted
-      ? filter.shortlist(query, values, inverseLengths, owners.length, wanted)
-      : owners.keys();
+  const bestOfEachNote = (query, rows) => {
+    const best = new Map();
+    for (const row of rows) {
+      const note = owners[row];
+      if (note) best.set(note, Math.max(best.get(note) ?? -1, similarity(query, row)));
+    }
+    return best;
+  };
+
+  /** A long note can fill the shortlist alone, so the list widens until it holds enough notes. */
+  const bestNear = (query, limit) => {
+    for (let wanted = Math.max(SHORTLIST, live * SHORTLIST_SHARE); wanted < live; wanted *= WIDENING) {
+      const rows = filter.shortlist(query, values, inverseLengths, owners.length, (wanted * owners.length) / live);
+      const best = bestOfEachNote(query, rows);
+      if (best.size >= limit) return best;
+    }
+    return bestOfEachNote(query, owners.keys());
   };
 
   return {
@@ -105,12 +117,9 @@ export const createVectorIndex = (width) => {
      * @returns {{ docId: string, similarity: number }[]}
      */
     nearest(query, limit, allows) {
-      const rows = allows ? [...notes.values()].filter(({ docId }) => allows(docId)).flatMap(rowsOf) : rowsNear(query);
-      const best = new Map();
-      for (const row of rows) {
-        const note = owners[row];
-        if (note) best.set(note, Math.max(best.get(note) ?? -1, similarity(query, row)));
-      }
+      const best = allows
+        ? bestOfEachNote(query, [...notes.values()].filter(({ docId }) => allows(docId)).flatMap(rowsOf))
+        : bestNear(query, limit);
       const ranked = [...best].sort((a, b) => b[1] - a[1]).slice(0, limit);
       return ranked.map(([{ docId }, value]) => ({ docId, similarity: value }));
     },

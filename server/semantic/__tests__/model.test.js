@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
+import { before, test } from 'node:test';
+
+import { household, startSemanticServer } from './support.js';
+import { chunkNote } from '../../../core/chunks.js';
+import { readSettings } from '../../index.js';
+import { loadEncoder } from '../encoder.js';
+import { DEFAULT_MODEL, describeModel } from '../models.js';
+
+const DOG = household.notes['Biscuit.md'];
+const settings = readSettings({ MDVAULT_MODEL_CACHE: process.env.MDVAULT_MODEL_CACHE });
+const copyModelTo = (folder) => cp(join(settings.modelCache, DEFAULT_MODEL), folder, { recursive: true });
+
+let encoder;
+before(async () => (encoder = await loadEncoder(await describeModel(settings))));
+
+test("windows fit the model's input and leave no text unread, however dense the text", () => {
+  const bodies = [
+    Array.from({ length: 400 }, (_, n) => `0x${(n * 2654435761).toString(16)}`).join(','),
+    '.,;!'.repeat(600),
+    '土壤的酸碱度'.repeat(300),
+    '토양의 산도를 측정했습니다 '.repeat(100),
+    `# ${'Überschrift '.repeat(40)}\n\n${'Donaudampfschifffahrtsgesellschaft '.repeat(100)}`,
+  ];
+  for (const chunk of bodies.flatMap(chunkNote)) {
+    const windows = encoder.windowsOf({ ...chunk, title: 'A long title '.repeat(50) });
+    for (const { tokens } of windows) assert.ok(tokens.length <= 254, `${tokens.length} tokens`);
+    const read = windows.map(({ start, end }) => chunk.text.slice(start, end)).join('');
+    assert.equal(read.replace(/\s/g, ''), chunk.text.replace(/\s/g, ''));
+  }
+});
+
+test('a window carries its title and headings', () => {
+  const [chunk] = chunkNote(`# Pets\n\n## Vet\n\n${`${DOG}\n\n`.repeat(12)}`);
+  assert.equal(encoder.windowsOf({ ...chunk, title: 'Home' }).at(-1).caption, 'Home\nPets\nVet');
+});
+
+test('a model that cannot load is named with the cause, everything else works, and it recovers', async (t) => {
+  const env = {};
+  const server = await startSemanticServer(env);
+  t.after(() => server.close());
+  env.MDVAULT_MODEL = join(server.app.settings.dataFolder, 'model');
+  await server.restart();
+  const { owner, vault, status, pathsFor } = await server.embeddedVaultWith({ 'Pet.md': DOG });
+
+  const refused = await owner.call('POST', '/search/semantic', { vaultId: vault.id, query: 'dog' });
+  assert.deepEqual([refused.status, refused.body.code], [503, 'model_unavailable']);
+  assert.match(refused.body.message, /could not be read from its folder.*not found/);
+  const { semanticPending, semanticFailed, modelError } = await status();
+  assert.deepEqual([semanticPending, semanticFailed, modelError], [1, [], refused.body.message]);
+  assert.equal((await owner.call('POST', `/vaults/${vault.id}/chat`, { content: 'dog' })).status, 503);
+  assert.equal((await owner.ok('GET', `/vaults/${vault.id}/chat`)).quota.used, 0);
+  assert.equal((await owner.ok('POST', '/search', { vaultId: vault.id, query: 'beagle' })).length, 1);
+
+  await copyModelTo(env.MDVAULT_MODEL);
+  await server.embed();
+  assert.deepEqual(await pathsFor('dog vaccination'), ['Pet.md']);
+  assert.equal((await status()).modelError, null);
+});
+
+test('another model never meets the old vectors, rebuilds the index and gets its own cut-off', async (t) => {
+  const env = {};
+  const server = await startSemanticServer(env);
+  t.after(() => server.close());
+  const { notes, vault, status, pathsFor, chunksOf } = await server.embeddedVaultWith({
+    'Pet.md': DOG,
+    'Loan.md': household.notes['Mortgage.md'],
+  });
+  const oldScale = await server.app.semantic.embedder.load();
+  // The earlier model is made out to have been of another width.
+  await server.app.db
+    .updateTable('embeddings')
+    .set({ vector: Buffer.alloc(100, 1) })
+    .execute();
+
+  // The same weights under this name are pooled and prompted differently, so all similarities are much higher.
+  env.MDVAULT_MODEL = join(server.app.settings.dataFolder, 'bge-small-en');
+  await copyModelTo(env.MDVAULT_MODEL);
+  await server.restart();
+  await server.app.jobs.stop();
+  assert.equal((await status()).semanticPending, 2);
+  assert.equal((await server.app.semantic.indexes.of(vault.id)).centreOf(notes['Pet.md'].id), undefined);
+  await server.restart();
+  await server.embed();
+
+  assert.equal((await status()).semanticPending, 0);
+  assert.equal((await chunksOf(notes['Pet.md']))[0].vector.length, 384);
+  assert.ok((await server.app.semantic.embedder.load()).unrelated > oldScale.unrelated + 0.3);
+  assert.deepEqual(await pathsFor('dog vaccination'), ['Pet.md']);
+  assert.deepEqual(await pathsFor('Who won the battle of Waterloo?'), []);
+});
