@@ -11,7 +11,9 @@ export const resolve = async (specifier, context, next) => {
 
   for (const ending of ENDINGS) {
     const found = await next(target + ending, context).catch(() => undefined);
-    if (found) return { ...found, format: 'module' };
+    if (found) return found;
   }
   throw new Error(`Cannot find ${specifier} from ${context.parentURL}`);
 };
+
+export const load = (url, context, next) => next(url, url.startsWith(APP) ? { ...context, format: 'module' } : context);

@@ -94,6 +94,8 @@ export const createAutosave = ({ host, note, onChange, replica, vault }) => {
       timer = setTimeout(() => flush().catch(() => {}), wait);
     },
 
+    isIdle: () => busy === 0 && unsavedSince === undefined,
+
     /** `{ id, base, body }` while anything may still be unsaved. */
     unsaved: () => (unsavedSince !== undefined || (busy > 0 && hasTyped) ? { base, body: host.text(), id } : undefined),
 

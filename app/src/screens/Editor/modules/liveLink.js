@@ -1,11 +1,16 @@
+const RETRY_MS = 2000;
+
 /**
  * Joins a note's live session once the note is shared, and leaves it when that ends. Until it is joined, and after,
- * `autosave` keeps the text. `onChange` gets `{ live }`, the session's state, and `{ people }`.
+ * `autosave` keeps the text. `here` gives the note's entry. `onChange` gets `{ live }`, the session's state, and
+ * `{ people }`.
  */
-export const createLiveLink = ({ autosave, host, onChange, onReset, replica, vaultId }) => {
+export const createLiveLink = ({ autosave, here, host, onChange, replica, vaultId }) => {
   let joined;
+  let retry;
 
   const leave = () => {
+    clearTimeout(retry);
     if (joined?.binding) {
       joined.binding.unbind();
       joined.unsubscribe();
@@ -16,49 +21,58 @@ export const createLiveLink = ({ autosave, host, onChange, onReset, replica, vau
     onChange({ live: undefined });
   };
 
+  const tryLater = () => {
+    leave();
+    retry = setTimeout(follow, RETRY_MS);
+  };
+
+  const bind = (attempt, session) => {
+    const handleState = () => {
+      const live = session.getState();
+      if (live.status !== 'reset') return onChange({ live });
+      // The server has started the note's history again, and the next sync brings it.
+      tryLater();
+      autosave.refresh();
+    };
+    Object.assign(attempt, { session, unsubscribe: session.subscribe(handleState) });
+    handleState();
+  };
+
   const join = async (attempt, { crdtEpoch, id, path, role = 'owner' }) => {
     // Yjs is loaded only for notes that are shared.
     const { bindLiveText } = await import('./liveText');
     const session = await replica.live.open({ crdtEpoch, id, path, role, vaultId });
-    if (!session) throw new Error('The shared text is not on this device yet.');
 
     try {
-      while (joined === attempt && autosave.unsaved()) await autosave.flush();
-    } catch (error) {
-      session.close();
-      throw error;
+      // The session takes the text over at a moment when no save or read is under way.
+      while (session && joined === attempt && !autosave.isIdle()) await autosave.flush();
+      if (!session || joined !== attempt) return;
+      attempt.binding = bindLiveText({ host, live: session, onPeople: (people) => onChange({ people }) });
+      bind(attempt, session);
+    } finally {
+      if (!attempt.binding) session?.close();
     }
-    if (joined !== attempt) return session.close();
+  };
 
-    const handleState = () => {
-      if (session.getState().status !== 'reset') return onChange({ live: session.getState() });
-      // The server has started the note's history again. The next sync brings it, and the session is joined anew.
-      leave();
-      replica.sync().then(onReset);
-    };
-    const onPeople = (people) => onChange({ people });
-    attempt.binding = bindLiveText({ host, live: session, onPeople });
-    attempt.session = session;
-    attempt.unsubscribe = session.subscribe(handleState);
-    handleState();
+  const follow = () => {
+    const entry = here();
+    const key = entry.crdtEpoch ? `${entry.id} ${entry.crdtEpoch}` : undefined;
+    if (key === joined?.key) return;
+    leave();
+    if (!key) return;
+
+    const attempt = { key };
+    joined = attempt;
+    // There is no session while plain edits are queued, or before the shared text has reached this device.
+    const retryUnlessBound = () => joined === attempt && !attempt.binding && tryLater();
+    join(attempt, entry).then(retryUnlessBound, retryUnlessBound);
   };
 
   return {
+    /** Call whenever the note's entry may have changed. */
+    follow,
     leave,
     binding: () => joined?.binding,
     flush: () => joined?.session?.flush(),
-
-    /** Call with the note's entry whenever that may have changed. */
-    follow: (entry) => {
-      const key = entry.crdtEpoch ? `${entry.id} ${entry.crdtEpoch}` : undefined;
-      if (key === joined?.key) return;
-      leave();
-      if (!key) return;
-
-      const attempt = { key };
-      joined = attempt;
-      // A note whose shared state has not reached this device yet is edited as a plain one, and tried again later.
-      join(attempt, entry).catch(() => joined === attempt && leave());
-    },
   };
 };

@@ -1,3 +1,5 @@
+const STILL_OPEN_MS = 2000;
+
 const keyOf = (noteId) => `mdvault/unsaved/${noteId}`;
 
 /** A closing page does not wait for IndexedDB, so the last second of typing is left in localStorage, which is instant. */
@@ -7,7 +9,10 @@ export const rescue = {
     const handleUnload = (event) => {
       const draft = unsaved();
       try {
-        if (draft) localStorage.setItem(keyOf(draft.id), JSON.stringify(draft));
+        if (!draft) return;
+        localStorage.setItem(keyOf(draft.id), JSON.stringify(draft));
+        // This runs only if the page stays open after all, and then it saves the note itself.
+        setTimeout(() => localStorage.removeItem(keyOf(draft.id)), STILL_OPEN_MS);
       } catch {
         // It does not fit, so the browser asks before it leaves.
         event.preventDefault();

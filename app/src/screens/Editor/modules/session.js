@@ -1,3 +1,5 @@
+import { isOffline } from 'markdown-vault/sdk';
+
 import { createAnswers } from './answers';
 import { createAutosave } from './autosave';
 import { createHost } from './host';
@@ -13,7 +15,9 @@ export const readForEditing = async (replica, vaultId, noteId) => {
   };
 
   // A link or a search result can name a note that has not reached this device yet.
-  return read().catch((error) => (error.status === 404 ? replica.sync().then(read) : Promise.reject(error)));
+  return read().catch((error) =>
+    error.status === 404 || isOffline(error) ? replica.sync().then(read) : Promise.reject(error),
+  );
 };
 
 /**
@@ -23,7 +27,6 @@ export const readForEditing = async (replica, vaultId, noteId) => {
 export const createSession = ({ deliver, note, onEvent, replica, vaultId }) => {
   const vault = replica.vault(vaultId);
   const listeners = new Set();
-  let isStarted = false;
   let state = { id: note.id, isDeleted: Boolean(note.deletedAt), people: [], saving: false };
 
   const update = (changes) => {
@@ -42,19 +45,12 @@ export const createSession = ({ deliver, note, onEvent, replica, vaultId }) => {
     onSelect: (selection) => live.binding()?.selected(selection),
   });
   const autosave = createAutosave({ host, note, onChange: update, replica, vault });
-  const live = createLiveLink({
-    autosave,
-    host,
-    onChange: update,
-    onReset: () => isStarted && catchUp(),
-    replica,
-    vaultId,
-  });
+  const live = createLiveLink({ autosave, here, host, onChange: update, replica, vaultId });
   const answers = createAnswers({ here, replica, textHere: host.text, vaultId });
 
   const catchUp = () => {
     if (!live.binding()) autosave.refresh();
-    live.follow(here());
+    live.follow();
   };
 
   const handleReplica = ({ ids, type, vaultId: changedVault }) => {
@@ -81,14 +77,10 @@ export const createSession = ({ deliver, note, onEvent, replica, vaultId }) => {
 
     /** Starts following the device's copy. Returns the function that stops. */
     start: () => {
-      isStarted = true;
       const stops = [replica.subscribe(handleReplica), rescue.guard(autosave.unsaved), live.leave];
-      if (here().text === note.text) live.follow(here());
+      if (here().text === note.text) live.follow();
       else catchUp();
-      return () => {
-        isStarted = false;
-        stops.forEach((stop) => stop());
-      };
+      return () => stops.forEach((stop) => stop());
     },
   };
 };

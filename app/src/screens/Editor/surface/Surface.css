@@ -147,14 +147,14 @@
 }
 
 .md-surface .cm-editor .cm-line.md-block,
-.md-surface .cm-editor .cm-line.md-table {
+.md-surface .cm-editor .cm-line.md-fixed {
   font-family: var(--font-code), ui-monospace, monospace;
   font-size: 0.8em;
   font-variant-ligatures: none;
   line-height: 1.7;
 }
 
-.md-surface .md-table .md-strong {
+.md-surface .md-fixed .md-strong {
   font-family: inherit;
   font-synthesis: weight;
 }

@@ -37,7 +37,8 @@ const MARKS = {
   Strikethrough: mark('md-strike'),
 };
 const LINES = Object.assign(
-  { Blockquote: lineClass('md-quote'), Table: lineClass('md-table') },
+  { Blockquote: lineClass('md-quote') },
+  each(['HTMLBlock', 'Table'], lineClass('md-fixed')),
   each(
     ['CodeBlock', 'FencedCode', 'Frontmatter'],
     Decoration.line({ attributes: { spellcheck: 'false' }, class: 'md-block' }),

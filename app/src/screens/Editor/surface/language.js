@@ -1,7 +1,8 @@
 import { markdownLanguage } from '@codemirror/lang-markdown';
 import { Language } from '@codemirror/language';
 import { Compartment, EditorState } from '@codemirror/state';
-import { matchTag, matchWikilink } from 'markdown-vault/core';
+import { matchTag } from 'markdown-vault/core';
+import { matchWikilink, wikilinksIn } from 'markdown-vault/core/markdown/wikilink.js';
 
 import { frontmatterEnd } from './frontmatter';
 
@@ -53,8 +54,12 @@ const FRONTMATTER_SYNTAX = {
       before: 'HorizontalRule',
       parse: (context, line) => {
         if (context.lineStart > 0) return false;
-        while (context.nextLine() && !CLOSING_FENCE.test(line.text));
-        context.addElement(context.elt('Frontmatter', 0, context.lineStart + line.text.length));
+        const links = [];
+        while (context.nextLine() && !CLOSING_FENCE.test(line.text)) {
+          const at = context.lineStart;
+          links.push(...wikilinksIn(line.text).map(({ end, start }) => context.elt('Wikilink', at + start, at + end)));
+        }
+        context.addElement(context.elt('Frontmatter', 0, context.lineStart + line.text.length, links));
         context.nextLine();
         return true;
       },

@@ -16,8 +16,8 @@ const ZOOM_STEP = 1.6;
 
 /** A graph to pan, zoom and tap. It stays fitted to the screen until the user moves it. */
 export const Canvas = ({ centreId, graph, markedId, onHold, onOpen }) => {
-  const layout = useLayout(graph, centreId);
   const [size, setSize] = useState();
+  const layout = useLayout(graph, centreId, size);
   const [moved, setMoved] = useState();
 
   const fitted = useMemo(() => layout && size && fit(layout.points, size), [layout, size]);
@@ -49,7 +49,7 @@ export const Canvas = ({ centreId, graph, markedId, onHold, onOpen }) => {
       >
         {camera && <Drawing camera={camera} centre={marked} layout={layout} size={size} />}
         {camera &&
-          placeLabels(layout.points, camera, size).map(({ left, point: { id, title }, top, width }) => (
+          placeLabels(layout.points, camera, size, marked).map(({ left, point: { id, title }, top, width }) => (
             <Pressable
               key={id}
               onLongPress={() => onHold(id)}

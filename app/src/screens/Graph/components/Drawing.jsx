@@ -8,6 +8,8 @@ import { dotAt, pathsOf } from '../modules/paths';
 const CENTRE_SIZE = 18;
 const CENTRE_RING = 4;
 const SMALLEST_SHRINK = 0.35;
+/** With more lines than this they are drawn fainter, or they would hide the dots. */
+const MANY_LINES = 500;
 
 /** The lines and dots. They keep their size on screen when zoomed in, and shrink a little when zoomed out. */
 export const Drawing = ({ camera: { scale, x, y }, centre, layout, size }) => {
@@ -19,7 +21,12 @@ export const Drawing = ({ camera: { scale, x, y }, centre, layout, size }) => {
       <G fill="none" transform={`matrix(${scale} 0 0 ${scale} ${x} ${y})`}>
         {/* At a pixel wide or less, lines are drawn by a much faster method. */}
         {lines !== '' && (
-          <Path d={lines} stroke={token('$colorContentFaint')} strokeOpacity={0.45} strokeWidth={unit / 2} />
+          <Path
+            d={lines}
+            stroke={token('$colorContentFaint')}
+            strokeOpacity={layout.lines.length > MANY_LINES ? 0.4 : 0.8}
+            strokeWidth={unit / 2}
+          />
         )}
         <G strokeLinecap="round">
           {dots.map(({ d, isLinked, size: width }) => (

@@ -3,7 +3,7 @@
 const MIN_SCALE = 0.04;
 const MAX_SCALE = 6;
 const MAX_FITTED_SCALE = 2.2;
-const FIT_MARGIN = 56;
+const FIT_MARGIN = 36;
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 

@@ -1,34 +1,50 @@
 import { project } from './camera';
 
-const MOST_LABELS = 36;
-const MAX_WIDTH = 132;
-const HEIGHT = 20;
-const GAP = 6;
-const DROP = 7;
-const NARROW_LETTER = 6.2;
-const WIDE_LETTER = 12;
-const PADDING = 12;
-const WIDE_FROM = 0x2000;
+const MOST_LABELS = 30;
+const MAX_WIDTH = 140;
+const HEIGHT = 18;
+const DROP = 8;
+const PADDING = 14;
+/** Names keep further apart in a crowd, so that the dots still show between them. */
+const GAPS = { crowded: 18, sparse: 2 };
+const CROWD = 150;
+/** The corner that the zoom buttons cover. */
+const CONTROLS = { height: 144, width: 56 };
 
-const widthOf = (title) => {
-  let width = PADDING;
-  for (const letter of title) width += letter.codePointAt(0) < WIDE_FROM ? NARROW_LETTER : WIDE_LETTER;
-  return Math.min(width, MAX_WIDTH);
+/** Text cannot be measured ahead of drawing it, so a name's width is estimated from the kinds of its letters. */
+const letterWidth = (letter) => {
+  if (letter.codePointAt(0) > 0x2000) return 12.5;
+  return /[A-Zmw]/.test(letter) ? 8.5 : 6;
 };
 
-const overlaps = (a, b) =>
-  a.left < b.left + b.width + GAP && b.left < a.left + a.width + GAP && Math.abs(a.top - b.top) < HEIGHT + GAP;
+const widthOf = (title) =>
+  Math.min(
+    MAX_WIDTH,
+    [...title].reduce((sum, letter) => sum + letterWidth(letter), PADDING),
+  );
 
-/** Boxes for the names that fit in view without touching. Earlier points win, so zooming in reveals lesser notes. */
-export const placeLabels = (points, camera, view) => {
-  const labels = [];
-  for (const point of points) {
+const overlaps = (a, b, gap) =>
+  a.left < b.left + b.width + gap && b.left < a.left + a.width + gap && Math.abs(a.top - b.top) < HEIGHT + gap;
+
+/**
+ * Boxes for the names that fit in view without touching. `first` always has its place, and then earlier points win, so
+ * zooming in reveals lesser notes.
+ */
+export const placeLabels = (points, camera, view, first) => {
+  const inView = [];
+  for (const point of first ? [first, ...points.filter((other) => other !== first)] : points) {
     const { x, y } = project(camera, point);
-    if (x < 0 || x > view.width || y < 0 || y + DROP + HEIGHT > view.height) continue;
+    if (x >= 0 && x <= view.width && y >= 0 && y + DROP + HEIGHT <= view.height) inView.push({ point, x, y });
+  }
 
+  const gap = inView.length > CROWD ? GAPS.crowded : GAPS.sparse;
+  const labels = [];
+  for (const { point, x, y } of inView) {
     const width = widthOf(point.title);
     const label = { left: Math.max(0, Math.min(x - width / 2, view.width - width)), point, top: y + DROP, width };
-    if (!labels.some((other) => overlaps(label, other))) labels.push(label);
+    const isCovered =
+      label.left + width > view.width - CONTROLS.width && label.top + HEIGHT > view.height - CONTROLS.height;
+    if (!isCovered && !labels.some((other) => overlaps(label, other, gap))) labels.push(label);
     if (labels.length === MOST_LABELS) break;
   }
   return labels;

@@ -44,8 +44,9 @@ const placeTheRest = (points, simulated) => {
 };
 
 /**
- * Lays out `{ nodes, edges }`, with the note `centreId` in the middle if given. `points` come best-linked first.
- * `advance` simulates for about `milliseconds` and says whether it has settled; `placeAll` readies them for drawing.
+ * Lays out `{ nodes, edges }`, with the note `centreId` in the middle if given. `advance` simulates for about
+ * `milliseconds` and says whether it has settled. `snapshot` gives `{ points, lines }` to draw, best-linked first, with
+ * heights multiplied by `stretch`, so that a round graph can fill a tall screen.
  */
 export const createLayout = ({ edges, nodes }, centreId) => {
   const byId = new Map(nodes.map((node) => [node.id, { ...node, neighbours: [] }]));
@@ -69,7 +70,7 @@ export const createLayout = ({ edges, nodes }, centreId) => {
     .stop()
     .force('links', forceLink(springs).distance(LINK_LENGTH))
     .force('charge', forceManyBody().strength(REPULSION))
-    .force('x', forceX().strength(GRAVITY * 1.4))
+    .force('x', forceX().strength(GRAVITY))
     .force('y', forceY().strength(GRAVITY));
   simulation.alphaDecay(1 - simulation.alphaMin() ** (1 / STEPS));
   const isSettled = () => simulation.alpha() < simulation.alphaMin();
@@ -81,5 +82,13 @@ export const createLayout = ({ edges, nodes }, centreId) => {
     return isSettled();
   };
 
-  return { advance, links, placeAll: () => placeTheRest(points, simulated), points };
+  const snapshot = (stretch) => {
+    placeTheRest(points, simulated);
+    const drawn = new Map(
+      points.map(({ id, neighbours, title, x, y }) => [id, { id, links: neighbours.length, title, x, y: y * stretch }]),
+    );
+    return { lines: edges.map(({ from, to }) => [drawn.get(from), drawn.get(to)]), points: [...drawn.values()] };
+  };
+
+  return { advance, snapshot };
 };

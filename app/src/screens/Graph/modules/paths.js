@@ -13,12 +13,12 @@ const at = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 export const dotAt = (point) => `M${at(point)}h0.01`;
 
 /** The whole graph as a handful of SVG paths: an element for each note and link would not pan smoothly. */
-export const pathsOf = ({ links, points }) => {
+export const pathsOf = ({ lines, points }) => {
   const dots = DOT_SIZES.map(({ least, size }) => ({ d: '', isLinked: least > 0, least, size }));
-  for (const point of points) dots.find(({ least }) => point.neighbours.length >= least).d += dotAt(point);
+  for (const point of points) dots.find(({ least }) => point.links >= least).d += dotAt(point);
 
   return {
     dots: dots.filter(({ d }) => d).reverse(),
-    lines: links.map(({ source, target }) => `M${at(source)}L${at(target)}`).join(''),
+    lines: lines.map(([source, target]) => `M${at(source)}L${at(target)}`).join(''),
   };
 };
