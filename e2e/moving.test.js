@@ -1,15 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { strToU8, zipSync } from 'fflate';
-
-import { eventually, seedVault, setStage, textsOf } from './support/index.js';
+import { manyNotes, seedVault, setStage, textsOf, zipOf } from './support/index.js';
 import { PLANS } from '../core/limits.js';
 
 const stage = setStage();
-
-const zipOf = (files) =>
-  zipSync(Object.fromEntries(Object.entries(files).map(([path, text]) => [path, strToU8(text)])));
 
 const openImport = async (notes = {}) => {
   const seeded = await seedVault(stage.server, notes);
@@ -21,7 +16,7 @@ const openImport = async (notes = {}) => {
 };
 
 test('text files import offline, and what is skipped is listed with its cause', async () => {
-  const { device, onServer } = await openImport({ 'Same.md': 'same', 'Taken.md': 'mine' });
+  const { device, serverHolds } = await openImport({ 'Same.md': 'same', 'Taken.md': 'mine' });
   await device.assertAccessible();
   await device.installed();
   await device.setOffline(true);
@@ -41,7 +36,7 @@ test('text files import offline, and what is skipped is listed with its cause', 
 
   await device.setOffline(false);
   const expected = { 'Notepad.md': 'wide', 'Same.md': 'same', 'Taken.md': 'mine', 'Windows.md': '\ufeffone\r\ntwo' };
-  await eventually(async () => assert.deepEqual(await onServer(), expected));
+  await serverHolds(expected);
 });
 
 test('a zip keeps its folders and attachments, and importing it twice adds nothing', async () => {
@@ -51,7 +46,7 @@ test('a zip keeps its folders and attachments, and importing it twice adds nothi
 
   await device.pickFiles('Choose files', { 'vault.zip': zip });
   await device.text('Imported 2 notes and 1 attachment.').waitFor();
-  await device.pickFiles('Import more', { 'broken.zip': zip.slice(0, 40), 'vault.zip': zip });
+  await device.pickFiles('Import more', { 'broken.zip': zip.subarray(0, 40), 'vault.zip': zip });
   await device.text('Imported 0 notes. 3 were already here. Skipped 1.').waitFor();
   await device.page.getByText('not a readable zip').waitFor();
   await device.choose('Done');
@@ -77,9 +72,8 @@ test('an export made offline holds the changes that have not been sent', async (
 
 test('a Free account at its limit is told why a note was left out, and why it cannot add one', async () => {
   const { device } = await openImport();
-  const notes = Array.from({ length: PLANS.free.documents + 1 }, (_, n) => [`Many/${n}.md`, `${n}`]);
 
-  await device.pickFiles('Choose files', { 'many.zip': zipOf(Object.fromEntries(notes)) });
+  await device.pickFiles('Choose files', { 'many.zip': zipOf(manyNotes(PLANS.free.documents + 1)) });
   await device.text('Imported 500 notes. Skipped 1.').waitFor();
   await device.choose('Done');
 

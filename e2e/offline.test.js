@@ -1,33 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { eventually, PASSWORD, seedVault, setStage, textsOf } from './support/index.js';
+import { manyNotes, PASSWORD, seedVault, setStage, textsOf, zipOf } from './support/index.js';
+import { append, openOffline } from './support/offline.js';
 
 const stage = setStage();
 
-/** A device that holds the vault and the app, and has then lost its network. */
-const openOffline = async (notes) => {
-  const seeded = await seedVault(stage.server, notes);
-  const device = await stage.device({ account: await stage.server.signIn(seeded.account.email), path: seeded.path });
-  await device.heading('Recent').waitFor();
-  await device.installed();
-  await device.setOffline(true);
-  await device.button('Offline · Your notes are on this device').waitFor();
-  const serverHolds = (expected) => eventually(async () => assert.deepEqual(await seeded.onServer(), expected));
-  return { ...seeded, device, serverHolds };
-};
-
-const append = async (device, name, text) => {
-  await device.button(name).click();
-  await device.field('Note text').click();
-  await device.page.keyboard.press('Control+End');
-  await device.page.keyboard.type(text);
-  await device.button('Back').click();
-  await device.button('Offline · 1 queued change').waitFor();
-};
-
 test('an offline edit is counted in the banner, survives a reload, and reaches the server on reconnecting', async () => {
-  const { device, onServer, serverHolds } = await openOffline({ 'Plan.md': 'Sow peas' });
+  const { device, onServer, serverHolds } = await openOffline(stage, { 'Plan.md': 'Sow peas' });
 
   await append(device, 'Plan', ' and beans');
   await device.page.reload();
@@ -41,7 +21,7 @@ test('an offline edit is counted in the banner, survives a reload, and reaches t
 });
 
 test('the banner lists what is queued and exports it', async () => {
-  const { device } = await openOffline({ 'Plan.md': 'Sow peas' });
+  const { device } = await openOffline(stage, { 'Plan.md': 'Sow peas' });
   await append(device, 'Plan', ' and beans');
 
   await device.button('Offline · 1 queued change').click();
@@ -52,7 +32,7 @@ test('the banner lists what is queued and exports it', async () => {
 });
 
 test('a conflict is announced, and both texts are kept', async () => {
-  const { account, device, documents, serverHolds } = await openOffline({ 'Plan.md': 'Sow' });
+  const { account, device, documents, serverHolds } = await openOffline(stage, { 'Plan.md': 'Sow' });
   await append(device, 'Plan', ' peas');
   await account.save(documents['Plan.md'], 'Sow beans');
 
@@ -75,7 +55,7 @@ test('another device’s new note appears without being asked for', async () => 
 });
 
 test('signing out with an unsent change warns first', async () => {
-  const { device } = await openOffline({ 'Plan.md': 'Sow' });
+  const { device } = await openOffline(stage, { 'Plan.md': 'Sow' });
   await append(device, 'Plan', ' peas');
 
   await device.button('Back').click();
@@ -86,32 +66,21 @@ test('signing out with an unsent change warns first', async () => {
   await device.row('Plan').waitFor();
 });
 
-test('when the session is revoked, a queued edit waits for the next sign-in', async () => {
-  const { account, device, serverHolds } = await openOffline({ 'Plan.md': 'Sow' });
-  await append(device, 'Plan', ' peas');
-  const { accessToken } = JSON.parse(await device.page.evaluate(() => localStorage.getItem('mdvault.session')));
-  await stage.server.as(accessToken).ok('POST', '/auth/logout');
+test('a first download shows its progress, and carries on after an interruption', async () => {
+  const { account, vault } = await seedVault(stage.server);
+  await account.ok('POST', `/vaults/${vault.id}/import`, zipOf(manyNotes(100, ' word'.repeat(20_000))));
+  const device = await stage.device();
+  let holding = true;
+  await device.context.route(/changes\?.*cursor=./, (route) => holding || route.continue());
 
-  await device.setOffline(false);
-  await device.page.getByText('You were signed out').waitFor();
-  assert.equal(await device.field('E-mail').inputValue(), account.email);
-  await device.field('Password').fill(PASSWORD);
-  await device.button('Sign in').click();
-  await serverHolds({ 'Plan.md': 'Sow peas' });
-});
-
-test('edits to a vault that was deleted elsewhere are kept for export', async () => {
-  const { account, device, vault } = await openOffline({ 'Plan.md': 'Sow' });
-  await append(device, 'Plan', ' peas');
-  await account.ok('DELETE', `/vaults/${vault.id}`);
-
-  await device.setOffline(false);
-  await device.page.getByRole('button', { name: 'was deleted elsewhere' }).click();
-  const { bytes } = await device.download(() => device.button('Export as a zip').click());
-  assert.deepEqual(textsOf(bytes), { 'Plan.md': 'Sow peas' });
+  await device.signIn(account.email, PASSWORD);
+  await device.row('Notes').click();
+  await device.page.getByRole('progressbar', { name: /^Downloading [1-9]\d? of 100$/ }).waitFor();
+  await device.heading('Recent').waitFor();
   await device.assertAccessible();
 
-  await device.button('Remove from this device').click();
-  await device.choose('Remove');
-  await device.text('Everything is synced').waitFor();
+  holding = false;
+  await device.page.reload();
+  await device.button('Many, 100 notes').waitFor();
+  await device.page.getByRole('progressbar').waitFor({ state: 'hidden' });
 });

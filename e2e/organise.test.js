@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DESKTOP, eventually, seedVault, setStage } from './support/index.js';
+import { DESKTOP, seedVault, setStage } from './support/index.js';
 
 const stage = setStage();
 
 const open = async (notes, options) => {
   const seeded = await seedVault(stage.server, notes);
   const device = await stage.device({ account: seeded.account, path: seeded.path, ...options });
-  const serverHolds = (expected) => eventually(async () => assert.deepEqual(await seeded.onServer(), expected));
-  return { ...seeded, device, serverHolds };
+  return { ...seeded, device };
 };
 
 test('a new note’s link shows in the backlinks of its target, and its tag in the filter', async () => {

@@ -1,15 +1,9 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 
 import { eventually, PASSWORD, seedVault, setStage } from './support/index.js';
 
 const stage = setStage();
-
-const signIn = async (device, email, password = PASSWORD) => {
-  await device.field('E-mail').fill(email);
-  await device.field('Password').fill(password);
-  await device.button('Sign in').click();
-};
 
 test('a new account is asked to create its first vault', async () => {
   const device = await stage.device();
@@ -36,14 +30,14 @@ test('a wrong password is explained and the form keeps what was typed', async ()
   const { account } = await seedVault(stage.server);
   const device = await stage.device();
 
-  await signIn(device, account.email, 'not the password');
+  await device.signIn(account.email, 'not the password');
   await device.page
     .getByRole('alert')
     .getByText(/password/i)
     .waitFor();
   assert.equal(await device.field('E-mail').inputValue(), account.email);
 
-  await signIn(device, account.email);
+  await device.signIn(account.email, PASSWORD);
   await device.row('Notes').waitFor();
 });
 
@@ -55,7 +49,7 @@ test('a self-hosted address must be HTTPS and answer, and the managed server nev
 
   await device.radio('Self-hosted').click();
   await device.field('Server address').fill('http://notes.example.com');
-  await signIn(device, account.email);
+  await device.signIn(account.email, PASSWORD);
   await device.page.getByText('must start with https://').waitFor();
 
   await device.field('Server address').fill(`${stage.server.url}/nothing-here`);
@@ -120,7 +114,7 @@ test('after signing out, the next account finds nothing of the last one on the d
   await device.button('Settings').click();
   await device.button('Sign out').click();
   await device.choose('Sign out');
-  await signIn(device, second.account.email);
+  await device.signIn(second.account.email, PASSWORD);
   await device.row('Work').waitFor();
 
   const stored = await device.page.evaluate(async () => {
@@ -136,4 +130,34 @@ test('after signing out, the next account finds nothing of the last one on the d
   assert.match(stored, /Work/);
   assert.doesNotMatch(stored, /Private|Secret|Hidden words/);
   await eventually(async () => assert.equal((await first.account.call('GET', '/account')).status, 401));
+});
+
+test('signing out in one tab signs the others out', async () => {
+  const { account } = await seedVault(stage.server);
+  const device = await stage.device({ account, path: 'settings' });
+  const other = await device.context.newPage();
+  await other.goto(`${stage.server.url}/app/`);
+  await other.getByText('My vaults').waitFor();
+
+  await device.page.bringToFront();
+  await device.button('Sign out').click();
+  await device.choose('Sign out');
+  await other.getByRole('button', { name: 'Sign in' }).waitFor();
+});
+
+describe('on a server that asks for an invite code', () => {
+  const guarded = setStage({ MDVAULT_INVITE_CODE: 'let-me-in-please', MDVAULT_SIGNUP: 'invite' });
+
+  test('signing up asks for it, and shows a wrong one beside its field', async () => {
+    const device = await guarded.device();
+    await device.signUp('owner@example.com', PASSWORD);
+    await device.page.getByText('Enter the invite code').waitFor();
+
+    await device.field('Invite code').fill('a guess');
+    await device.button('Create account').click();
+    await device.field('Invite code').and(device.page.locator('[aria-invalid=true]')).waitFor();
+    await device.field('Invite code').fill('let-me-in-please');
+    await device.button('Create account').click();
+    await device.text('Create your first vault').waitFor();
+  });
 });

@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useRef } from 'react';
 
-import { linking, placeToReopen } from './App.linking';
-import { loadEditor, PUBLIC, SHEETS, SIGNED_IN, SIGNED_OUT } from './App.routes';
+import { linkingFor, placeToReopen } from './App.linking';
+import { PUBLIC, SHEETS, SIGNED_IN, SIGNED_OUT } from './App.routes';
 import { style } from './App.style';
 import { VaultTabs } from './App.Tabs';
 import { Boundary, Toast } from './components';
@@ -37,6 +37,8 @@ export const Navigator = () => {
   const { lastPlace, memory, session, theme } = useApp();
   const navigation = useNavigationContainerRef();
   const place = useRef(placeToReopen(lastPlace));
+  const signedIn = Boolean(session);
+  const linking = useMemo(() => linkingFor(signedIn ? 'Vaults' : 'SignIn'), [signedIn]);
   const colors = useMemo(() => navigationTheme(theme), [theme]);
 
   useSyncNews(navigation);
@@ -51,12 +53,12 @@ export const Navigator = () => {
   };
 
   useEffect(() => {
-    if (!session) return undefined;
+    if (!signedIn) return undefined;
     // Fetched in a quiet moment, so that neither the launch nor the first note waits for the editor.
-    const timer = setTimeout(() => loadEditor().catch(() => {}), QUIET_AFTER_MS);
+    const timer = setTimeout(() => SIGNED_IN.Editor.preload().catch(() => {}), QUIET_AFTER_MS);
 
     return () => clearTimeout(timer);
-  }, [session]);
+  }, [signedIn]);
 
   return (
     // Mounted components keep the styles that they were drawn with, so a new theme starts the screens afresh.
@@ -73,12 +75,13 @@ export const Navigator = () => {
       <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Group screenLayout={({ children }) => <Boundary>{children}</Boundary>}>
-          {screensOf(session ? { ...SIGNED_IN, Vault: VaultTabs } : SIGNED_OUT)}
+          {screensOf(signedIn ? { ...SIGNED_IN, Vault: VaultTabs } : SIGNED_OUT)}
           {screensOf(PUBLIC)}
         </Stack.Group>
         <Stack.Group
           screenLayout={({ children }) => <Boundary sheet>{children}</Boundary>}
-          screenOptions={{ animation: 'fade', contentStyle: style.sheet, presentation: 'containedTransparentModal' }}
+          // A Sheet moves itself. iOS would drop a share sheet that was opened while this one was still leaving.
+          screenOptions={{ animation: 'none', contentStyle: style.sheet, presentation: 'containedTransparentModal' }}
         >
           {screensOf(SHEETS)}
         </Stack.Group>

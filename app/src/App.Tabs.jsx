@@ -3,7 +3,7 @@ import { View } from '@satoshi-ltd/nano-design';
 import PropTypes from 'prop-types';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LATER_TABS } from './App.routes';
+import { DEFERRED_TABS } from './App.routes';
 import { style } from './App.style';
 import { Boundary, Icon, Text } from './components';
 import { useWide } from './contexts';
@@ -12,7 +12,7 @@ import { Vault } from './screens';
 
 const Tabs = createBottomTabNavigator();
 
-const SCREENS = { Notes: Vault, ...LATER_TABS };
+const SCREENS = { Notes: Vault, ...DEFERRED_TABS };
 const ICONS = { Chat: GLYPHS.chat, Graph: GLYPHS.graph, Notes: GLYPHS.notes, Search: GLYPHS.search };
 const BAR_HEIGHT = 60;
 const LABEL_FONT_SCALE = 1.3;

@@ -5,11 +5,9 @@ import { Navigator } from './App.Navigator';
 import { ErrorState } from './components';
 import { AppProvider, NoticeProvider } from './contexts';
 import { WORDS } from './modules';
-import { HostService } from './services';
 import { applyTheme, FONTS } from './theme';
 
 applyTheme('light');
-HostService.keepForOffline();
 
 const renderFailure = ({ error, retry }) => <ErrorState error={error} onRetry={retry} title={WORDS.sync.cannotOpen} />;
 

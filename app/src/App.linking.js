@@ -6,7 +6,6 @@ import { appPathOf, settledPlace } from './modules';
 const BASE = process.env.EXPO_BASE_URL ?? '';
 
 const config = {
-  initialRouteName: 'Vaults',
   screens: {
     Vaults: '',
     Account: 'settings/account',
@@ -32,12 +31,12 @@ const launchPath = () => appPathOf(getLinkingURL() ?? '', BASE);
 
 const pathOf = (state) => getPathFromState(settledPlace(state), config);
 
-/** Addresses of pages on the web, and links that open the phone app. */
-export const linking = {
+/** Addresses of pages on the web, and links that open the phone app. Going back from one leads to `home`. */
+export const linkingFor = (home) => ({
   config,
   getInitialURL: launchPath,
   getPathFromState: (state) => BASE + pathOf(state),
-  getStateFromPath: (link) => getStateFromPath(appPathOf(link, BASE), config),
+  getStateFromPath: (link) => getStateFromPath(appPathOf(link, BASE), { ...config, initialRouteName: home }),
   // Links arrive here as paths already, because a share link's server must not be cut off as a prefix.
   prefixes: [''],
   subscribe: (listener) => {
@@ -45,7 +44,7 @@ export const linking = {
 
     return () => subscription.remove();
   },
-};
+});
 
 /** The remembered place, unless the app was opened by a link to somewhere else. */
 export const placeToReopen = (place) => {

@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import axe from 'axe-core';
 
 import { PHONE } from './browser.js';
+import { PATIENCE_MS } from './eventually.js';
 
-const PATIENCE_MS = 30_000;
 const REPAINT_MS = 400;
 // Chromium itself logs every request that fails or is refused. Those are the network's news, not the app's faults.
 const NETWORK_LOG = /^Failed to load resource|^WebSocket connection to .* failed/;
@@ -76,6 +76,12 @@ export const openDevice = async (browser, server, { account, path = '', ...optio
       await chooser.setFiles(
         Object.entries(files).map(([name, data]) => ({ buffer: Buffer.from(data), mimeType, name })),
       );
+    },
+
+    async signIn(email, password) {
+      await device.field('E-mail').fill(email);
+      await device.field('Password').fill(password);
+      await device.button('Sign in').click();
     },
 
     /** Creates an account through the form. */

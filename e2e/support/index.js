@@ -1,16 +1,13 @@
 import { after, afterEach, before } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { launchBrowser } from './browser.js';
 import { openDevice } from './device.js';
 import { startServer } from '../../server/__tests__/harness.js';
 
 export { DESKTOP, PHONE, SMALL_PHONE } from './browser.js';
-export { seedVault, textsOf } from './vault.js';
+export { eventually } from './eventually.js';
+export { manyNotes, seedVault, textsOf, zipOf } from './vault.js';
 export { PASSWORD } from '../../server/__tests__/harness.js';
-
-const POLL_MS = 100;
-const PATIENCE_MS = 30_000;
 
 /**
  * Gives a test file the real server and Chromium. MDVAULT_WEB names the web build, which is app/dist otherwise.
@@ -41,17 +38,4 @@ export const setStage = (env = {}) => {
   });
 
   return stage;
-};
-
-/** Repeats `check` until its assertions hold, and gives its result. */
-export const eventually = async (check) => {
-  const deadline = Date.now() + PATIENCE_MS;
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await sleep(POLL_MS);
-    }
-  }
 };

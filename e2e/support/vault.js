@@ -1,4 +1,8 @@
-import { unzipSync } from 'fflate';
+import assert from 'node:assert/strict';
+
+import { strToU8, unzipSync, zipSync } from 'fflate';
+
+import { eventually } from './eventually.js';
 
 /** A new account with one vault that holds `notes`, an object of paths and texts. */
 export const seedVault = async (server, notes = {}, { name = 'Notes', plan } = {}) => {
@@ -13,8 +17,17 @@ export const seedVault = async (server, notes = {}, { name = 'Notes', plan } = {
     return textsOf(bytes);
   };
 
-  return { account, documents, onServer, path: `vaults/${vault.id}`, vault };
+  const serverHolds = (expected) => eventually(async () => assert.deepEqual(await onServer(), expected));
+
+  return { account, serverHolds, documents, onServer, path: `vaults/${vault.id}`, vault };
 };
+
+/** A zip of an object of paths and texts. */
+export const zipOf = (files) =>
+  Buffer.from(zipSync(Object.fromEntries(Object.entries(files).map(([path, text]) => [path, strToU8(text)]))));
+
+export const manyNotes = (count, text = '') =>
+  Object.fromEntries(Array.from({ length: count }, (_, n) => [`Many/${n}.md`, `${n}${text}`]));
 
 /** The files of a zip as an object of paths and texts. */
 export const textsOf = (zip) =>

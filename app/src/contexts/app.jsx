@@ -2,8 +2,10 @@ import PropTypes from 'prop-types';
 import { createContext, Fragment, useContext, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { useToast } from './notices';
 import { useAccount } from './useAccount';
 import { useDeviceMemory } from './useDeviceMemory';
+import { WORDS } from '../modules';
 import { HostService } from '../services';
 import { applyTheme, token } from '../theme';
 
@@ -26,7 +28,12 @@ const useTheme = (choice) => {
 export const AppProvider = ({ children, renderFailure }) => {
   const { actions, session, settings } = useDeviceMemory();
   const { account, error, retry } = useAccount(session, actions);
+  const { toast } = useToast();
   const theme = useTheme(settings?.theme ?? 'system');
+
+  useEffect(() => {
+    HostService.keepForOffline((update) => toast(WORDS.updateReady, { label: WORDS.reload, onPress: update }));
+  }, [toast]);
 
   const value = useMemo(
     () => ({

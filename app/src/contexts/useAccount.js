@@ -1,6 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { DeviceService, ServerService } from '../services';
+import { DeviceService, FileService, ServerService } from '../services';
+
+const LAST_SAVES_MS = 500;
+
+// One replica at a time writes to this device's storage.
+let lastClosed;
 
 /** Syncs now, on return to the app and when the network changes. Returns the function that stops it. */
 const keepInSync = ({ client, replica }, onUser) => {
@@ -19,10 +24,11 @@ const keepInSync = ({ client, replica }, onUser) => {
   replica.start();
   refreshUser();
 
-  return () => {
+  return async () => {
     stops.forEach((stop) => stop());
-
-    return replica.close();
+    // When a session is revoked mid-sentence, the editor saves as it is taken down. That must still be stored.
+    await new Promise((resolve) => setTimeout(resolve, LAST_SAVES_MS));
+    await replica.close();
   };
 };
 
@@ -34,11 +40,13 @@ export const useAccount = (session, { endSession, updateSession }) => {
 
   const open = useEffectEvent(async () => {
     const handleSession = (next) => (next ? updateSession(session, next) : endSession(session, { expired: true }));
+    await lastClosed;
     const account = await ServerService.open(session, handleSession);
 
     const signOut = async () => {
       await account.replica.wipe();
       endSession(session);
+      FileService.clearExports();
       // Offline, the server cannot be told; the tokens are gone from this device either way.
       account.client.signOut().catch(() => {});
     };
@@ -54,7 +62,7 @@ export const useAccount = (session, { endSession, updateSession }) => {
 
     return () => {
       current = false;
-      opening.then(({ stop }) => stop?.());
+      lastClosed = opening.then(({ stop }) => stop?.()).catch(() => {});
     };
   }, [attempt, signIn]);
 

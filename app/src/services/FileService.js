@@ -2,7 +2,17 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+const exportsFolder = () => new Directory(Paths.cache, 'exports');
+
 export const FileService = {
+  /** Expo's fetch holds a whole upload in memory, more than once. */
+  largestUpload: 200 * 1024 * 1024,
+
+  /** Removes the last export. The app that receives it may read it late, so it stays until the next one or a sign-out. */
+  clearExports() {
+    if (exportsFolder().exists) exportsFolder().delete();
+  },
+
   /** Lets the user choose files. Each is `{ name, size, modifiedAt, body, read(), release() }`; `body` can be uploaded. */
   async pick() {
     // Phones disagree on the type of a .md file, and would grey it out under a filter.
@@ -24,12 +34,10 @@ export const FileService = {
 
   /** Writes what `fill(write)` produces to a file, and hands that to the system's share sheet. */
   async save({ name, type }, fill) {
-    // The receiving app may read the file after the sheet closes, so it is only cleared by the next export.
-    const folder = new Directory(Paths.cache, 'exports');
-    if (folder.exists) folder.delete();
-    folder.create();
+    FileService.clearExports();
+    exportsFolder().create();
 
-    const file = new File(folder, name);
+    const file = new File(exportsFolder(), name);
     file.create();
     const handle = file.open(FileMode.WriteOnly);
     try {

@@ -1,10 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { LIMITS } from 'markdown-vault/core/limits.js';
 
 const ACCEPTED = ['.md', '.markdown', '.txt', '.zip'];
 // The browser reads a download's address after the click, and gives no sign when it has.
 const DOWNLOAD_GRACE_MS = 60_000;
 
 export const FileService = {
+  largestUpload: LIMITS.importBytes,
+
+  /** A download belongs to the browser. */
+  clearExports() {},
+
   async pick() {
     const { assets } = await getDocumentAsync({ base64: false, multiple: true, type: ACCEPTED });
 

@@ -1,12 +1,12 @@
 import PropTypes from 'prop-types';
-import { Component, Suspense } from 'react';
+import { Component } from 'react';
 
 import { WORDS } from '../../modules';
 import { Screen } from '../Screen';
 import { Sheet } from '../Sheet';
-import { ErrorState, LoadingState } from '../State';
+import { ErrorState } from '../State';
 
-/** Stands around each screen while its code loads, and keeps a screen that fails from taking the app with it. */
+/** Keeps a screen that fails from taking the app with it. */
 export class Boundary extends Component {
   state = { error: undefined };
 
@@ -17,7 +17,7 @@ export class Boundary extends Component {
   render() {
     const { children, sheet } = this.props;
     const { error } = this.state;
-    if (!error) return <Suspense fallback={!sheet && <LoadingState />}>{children}</Suspense>;
+    if (!error) return children;
 
     const failure = <ErrorState error={error} onRetry={this.handleRetry} />;
 

@@ -37,7 +37,7 @@ export const Header = ({ actions, back = true, title }) => {
             (title ?? <Wordmark />)
           )}
         </View>
-        <View row style={[style.side, style.actions, !title && style.twoButtons]}>
+        <View row style={[style.side, style.actions, !title && (actions ? style.twoButtons : style.balanced)]}>
           {actions}
         </View>
       </View>

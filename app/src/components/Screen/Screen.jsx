@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { style } from './Screen.style';
+import { useWide } from '../../contexts';
 import { token } from '../../theme';
 import { Header } from '../Header';
 
@@ -15,9 +16,10 @@ import { Header } from '../Header';
  */
 export const Screen = ({ actions, back, children, floating, footer, scroll = true, title, wide = false }) => {
   const { bottom, left, right, top } = useSafeAreaInsets();
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabsAtSide = useWide();
 
-  const edges = { paddingBottom: aboveTabs ? 0 : bottom, paddingLeft: left, paddingRight: right };
+  const edges = { paddingBottom: inTabs && !tabsAtSide ? 0 : bottom, paddingLeft: left, paddingRight: right };
   const belowHeader = { paddingTop: top + token('$headerHeight') };
   const column = [style.column, wide && style.wide];
 

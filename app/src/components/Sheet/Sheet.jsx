@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from '@satoshi-ltd/nano-design';
 import PropTypes from 'prop-types';
-import { KeyboardAvoidingView, Pressable, ScrollView } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { style } from './Sheet.style';
+import { useRise } from './useRise';
 import { useWide } from '../../contexts';
 import { GLYPHS, WORDS } from '../../modules';
 import { useDialogFocus } from '../../services';
@@ -15,6 +16,7 @@ import { IconButton } from '../IconButton';
 export const Sheet = ({ children, footer, scroll = true, title }) => {
   const navigation = useNavigation();
   const { bottom, top } = useSafeAreaInsets();
+  const rise = useRise();
   const wide = useWide();
 
   const handleClose = () => navigation.goBack();
@@ -24,13 +26,13 @@ export const Sheet = ({ children, footer, scroll = true, title }) => {
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={style.veil}>
       <View style={[style.stage, wide && style.centred, { marginTop: top }]}>
         <Pressable aria-hidden onPress={handleClose} style={style.outside} tabIndex={-1} />
-        <View
+        <Animated.View
           aria-label={title}
           aria-modal
           onAccessibilityEscape={handleClose}
           ref={dialog}
           role="dialog"
-          style={[style.sheet, wide ? style.dialog : { paddingBottom: bottom }, !scroll && style.tall]}
+          style={[style.sheet, wide ? style.dialog : { paddingBottom: bottom }, !scroll && style.tall, rise]}
         >
           <IconButton icon={GLYPHS.collapse} label={WORDS.close} onPress={handleClose} style={style.close} />
           <View style={style.gutter}>
@@ -50,7 +52,7 @@ export const Sheet = ({ children, footer, scroll = true, title }) => {
             <View flex>{children}</View>
           )}
           {footer && <View style={style.footer}>{footer}</View>}
-        </View>
+        </Animated.View>
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,7 +1,7 @@
 import StyleSheet from 'react-native-extended-stylesheet';
 
 export const style = StyleSheet.create({
-  veil: { backgroundColor: '$colorVeil', flex: 1 },
+  veil: { backgroundColor: '$colorVeil', flex: 1, overflow: 'hidden' },
   stage: { flex: 1, justifyContent: 'flex-end', paddingTop: '$spaceL' },
   centred: { alignItems: 'center', justifyContent: 'center', paddingBottom: '$spaceL' },
   outside: { bottom: 0, left: 0, position: 'absolute', right: 0, top: 0 },

@@ -14,12 +14,15 @@ export const common = {
   more: 'More',
   moreAbout: (name) => `Actions for ${name}`,
   open: 'Open',
+  reload: 'Reload',
   rename: 'Rename',
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',
+  updateReady: 'A new version of the app is ready.',
 
   errors: {
+    notFetched: 'This part of the app could not be fetched. Check your connection and try again.',
     offline: 'The server cannot be reached. Check your connection and try again.',
     title: 'That did not work',
     unknown: 'Something went wrong. Try again.',

@@ -115,7 +115,7 @@ export const vaults = {
         .filter(Boolean)
         .join(' '),
     noteTooLarge: `A note can hold at most ${formatBytes(LIMITS.noteBytes)}. Split it in two.`,
-    zipTooLarge: `A zip can be at most ${formatBytes(LIMITS.importBytes)}. Import it in parts.`,
+    zipTooLarge: (bytes) => `A zip can be at most ${formatBytes(bytes)} on this device. Import it in parts.`,
     skipped: 'What was skipped',
     notNote: 'Only .md, .txt and .zip files can be picked. Put attachments in a zip with their notes.',
     differs: 'A different note already has this name, and was kept.',

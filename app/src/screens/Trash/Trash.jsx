@@ -11,7 +11,7 @@ export const Trash = ({ navigation, route }) => {
   const { vaultId } = route.params;
   const { toast, toastError } = useToast();
   const view = useVault(vaultId);
-  const entries = useMemo(() => view.vault.trash().filter(({ kind }) => kind !== 'folder'), [view]);
+  const entries = useMemo(() => view.vault.trash(), [view]);
 
   const handleRestore = (entry) =>
     view.vault.restoreNote(entry.id).then(({ id, kind, path }) => {

@@ -3,11 +3,11 @@ import { isClutter } from 'markdown-vault/core/paths.js';
 import { decodeText } from 'markdown-vault/core/text.js';
 
 import { messageOf, roomForNotes, WORDS } from '../../../modules';
+import { FileService } from '../../../services';
 
 const ZIP = /\.zip$/i;
 const TEXT = /\.(md|markdown|txt)$/i;
 const NOTES_PER_WRITE = 50;
-const ZIP_TIMEOUT_MS = 60 * 60 * 1000;
 // UTF-16 takes up to twice the room of the same note in UTF-8.
 const LARGEST_TEXT_FILE = 2 * LIMITS.noteBytes;
 
@@ -54,10 +54,10 @@ const addTexts = async ({ replica, user, vaultId }, files, report) => {
 /** A zip is unpacked by the server, and its notes come back by sync. */
 const addZip = async ({ client, replica, vaultId }, file, report) => {
   try {
-    if (file.size > LIMITS.importBytes) throw new Error(WORDS.importing.zipTooLarge);
+    if (file.size > FileService.largestUpload) throw new Error(WORDS.importing.zipTooLarge(FileService.largestUpload));
     // What is still queued goes first, so that the server can see which paths are taken.
     await replica.sync();
-    const answer = await client.importVault({ data: file.body, id: vaultId }, { timeout: ZIP_TIMEOUT_MS });
+    const answer = await client.importVault({ data: file.body, id: vaultId }, { timeout: 0 });
     for (const count of ['files', 'imported', 'unchanged']) report[count] += answer[count];
     report.skipped = report.skipped.concat(answer.skipped);
     await replica.sync();

@@ -3,12 +3,14 @@ import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 
 import { Chip } from '../../../components';
+import { useWide } from '../../../contexts';
 import { GLYPHS, WORDS } from '../../../modules';
 import { tagChips } from '../modules/tagChips';
 import { style } from '../Vault.style';
 
 export const TagChips = ({ chosen, onChoose, tags }) => {
   const chips = useMemo(() => tagChips(tags, chosen), [chosen, tags]);
+  const wide = useWide();
   if (chips.length === 0) return null;
 
   return (
@@ -32,7 +34,8 @@ export const TagChips = ({ chosen, onChoose, tags }) => {
         </Chip>
       )}
       role="group"
-      showsHorizontalScrollIndicator={false}
+      // A mouse cannot swipe.
+      showsHorizontalScrollIndicator={wide}
       style={style.chipRow}
       windowSize={3}
     />

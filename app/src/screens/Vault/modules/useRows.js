@@ -22,7 +22,8 @@ const matchRows = (catalog, query) => {
 
 /** The Notes tab's rows: `notes` are the matches of a name or tag, or else the recent ones, and `tree` the folders. */
 export const useRows = (view, { open, query, tag, wide }) => {
-  const tree = useMemo(() => treeRows(view.catalog, open), [open, view]);
+  // At launch the recent notes come first. Half a tree would show wrong counts, and shift under the thumb.
+  const tree = useMemo(() => (view.loaded ? treeRows(view.catalog, open) : []), [open, view]);
 
   const notes = useMemo(() => {
     const { catalog } = view;
@@ -41,6 +42,6 @@ export const useRows = (view, { open, query, tag, wide }) => {
     const folders = [heading(WORDS.notes.all, { ofTree: true }), ...tree];
     const main = wide || query || tag ? notes : [...notes, ...folders];
 
-    return { empty: tree.length === 0, main, side: wide ? folders : undefined };
+    return { empty: tree.length + notes.length === 0, main, side: wide ? folders : undefined };
   }, [notes, query, tag, tree, wide]);
 };
