@@ -76,6 +76,11 @@ test('a title counts twice, and a long note is counted whole', () => {
   assert.deepEqual([[...frequencies.keys()], frequencies.get('pear'), length], [['pear', 'appl'], 3, 20_002]);
 });
 
+test('a note gives at most 400,000 different terms', () => {
+  const body = Array.from({ length: 360_000 }, (_, n) => n).join('-');
+  assert.equal(countTerms({ title: '', body }).frequencies.size, 400_000);
+});
+
 test('a snippet and its passage lie where most of the words meet', () => {
   const paragraph = 'Lime lifts the **soil** out of its [acid](https://example.com) state.';
   const body = `---\nabout: acid soil\n---\nSoil.\n\n${'Other things. '.repeat(200)}\n\n${paragraph}\n\nAcid${' and more'.repeat(200)}`;

@@ -24,17 +24,27 @@ const PLAIN = {
 const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 // Most Chinese text, which folding leaves as it is.
 const ONLY_HAN = /^[\u4e00-\u9fff、。]+$/;
+// Folding a run is slow, and short ones keep coming back. Longer substrings would keep their whole note in memory.
+const MAX_REMEMBERED_LENGTH = 12;
+const MAX_REMEMBERED_RUNS = 20_000;
 
-const foldRun = (run) =>
-  ONLY_HAN.test(run)
-    ? run
-    : run
-        .replace(TRADE_MARKS, ' ')
-        .normalize('NFKD')
-        .toLowerCase()
-        .replace(OPTIONAL_MARKS, '')
-        .replace(NOT_PLAIN, (letter) => PLAIN[letter])
-        .normalize('NFC');
+const foldedRuns = new Map();
+
+const foldRun = (run) => {
+  let folded = foldedRuns.get(run);
+  if (folded !== undefined) return folded;
+  if (ONLY_HAN.test(run)) return run;
+  folded = run
+    .replace(TRADE_MARKS, ' ')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(OPTIONAL_MARKS, '')
+    .replace(NOT_PLAIN, (letter) => PLAIN[letter])
+    .normalize('NFC');
+  if (foldedRuns.size >= MAX_REMEMBERED_RUNS) foldedRuns.clear();
+  if (run.length <= MAX_REMEMBERED_LENGTH) foldedRuns.set(run, folded);
+  return folded;
+};
 
 /** Text as search compares it: without letter case, accents, ligatures or width. */
 export const foldText = (text) => text.replace(NON_ASCII_RUN, foldRun).toLowerCase();
@@ -49,7 +59,8 @@ export const foldTraceably = (text) => {
   const folded = text
     .replace(NON_ASCII_RUN, (run, start) => {
       const result = foldRun(run);
-      if (result !== run) changed.push({ run, start, foldedStart: start + growth, length: result.length });
+      const shiftsOffsets = result !== run && (run.length > 1 || result.length !== 1);
+      if (shiftsOffsets) changed.push({ run, start, foldedStart: start + growth, length: result.length });
       growth += result.length - run.length;
       return result;
     })

@@ -12,7 +12,7 @@ const PHRASE_BATCH = 50;
  * @param {object} source
  * @param {import('./rank.js').SearchIndex} source.index
  * @param {(ids: string[]) => Promise<{ id: string, title: string, path: string, body: string }[]>} source.readNotes
- *   in any order, and without those that are gone
+ *   in any order, and without those that are gone. A large note may have `readBody()` in place of its `body`.
  * @param {number} [source.limit]
  * @returns {Promise<{ docId: string, title: string, path: string, snippet: string, score: number,
  *   highlights: [number, number][], passage: [number, number] }[]>}
@@ -26,13 +26,14 @@ export const searchNotes = async (query, { index, readNotes, limit = DEFAULT_LIM
     const notes = new Map((await readNotes(hits.map(({ id }) => id))).map((note) => [note.id, note]));
     for (const { id, score } of hits) {
       const note = notes.get(id);
-      if (!note || results.length === limit || !hasPhrases(query, note)) continue;
+      const body = note && results.length < limit ? (note.body ?? (await note.readBody())) : undefined;
+      if (body === undefined || !hasPhrases(query, { title: note.title, body })) continue;
       results.push({
         docId: id,
         title: note.title,
         path: note.path,
         score,
-        ...snippetOf(note.body, query, { weights }),
+        ...snippetOf(body, query, { weights }),
       });
     }
   }

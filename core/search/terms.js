@@ -12,6 +12,9 @@ export const TERMS_VERSION = 1;
 
 const TITLE_WEIGHT = 2;
 const MAX_FREQUENCY = 255;
+// Only generated data has this many different terms in one note. Its literals are given up first.
+const MAX_TERMS = 400_000;
+const MAX_TERMS_WITH_LITERALS = 100_000;
 const PIECE_LENGTH = 32_768;
 // Keeps literals apart from words in a sorted index, so that a prefix never runs through them.
 const LITERAL = '=';
@@ -102,7 +105,10 @@ export const countTermsInSteps = function* ({ title, body }) {
   let length = 0;
   let weight = TITLE_WEIGHT;
   const count = (term, type) => {
-    frequencies.set(term, Math.min((frequencies.get(term) ?? 0) + weight, MAX_FREQUENCY));
+    const earlier = frequencies.get(term) ?? 0;
+    if (earlier > 0 || frequencies.size < (type === 'literal' ? MAX_TERMS_WITH_LITERALS : MAX_TERMS)) {
+      frequencies.set(term, Math.min(earlier + weight, MAX_FREQUENCY));
+    }
     if (type === 'word' || type === 'character') length += 1;
   };
 

@@ -70,7 +70,7 @@ export const chooseMerge = (parts) => {
 
 /**
  * Joins segments into one without their dead notes, holding one block of each at a time.
- * @param {{ segment: object, slots: Int32Array }[]} parts a note is dead where its slot is -1
+ * @param {{ segment: object, slots: number[] }[]} parts a note is dead where its slot is -1
  */
 export const mergeSegments = ({ storage, pace }, parts) => {
   const notes = [];

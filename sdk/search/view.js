@@ -5,7 +5,7 @@ import { readPostings } from './segment.js';
  * Holds segments against the vault as it is now. An indexed note counts only while the vault has it with the same
  * stamp, so deleting or editing needs no write here, and a note that two tabs both indexed counts once.
  * @returns {{ index: import('../../core/search/rank.js').SearchIndex, waiting: object[],
- *   parts: { segment: object, slots: Int32Array, living: number }[] }} `waiting` are the entries still to index
+ *   parts: { segment: object, slots: number[], living: number }[] }} `waiting` are the entries still to index
  */
 export const viewSegments = (storage, segments, vault) => {
   const unindexed = new Map();
@@ -15,7 +15,7 @@ export const viewSegments = (storage, segments, vault) => {
   let totalLength = 0;
   const parts = segments.map((segment) => {
     const before = notes.length;
-    const slots = Int32Array.from(segment.notes, ([id, stamp, length]) => {
+    const slots = segment.notes.map(([id, stamp, length]) => {
       const entry = unindexed.get(id);
       if (stampOf(entry) !== stamp) return -1;
       unindexed.delete(id);

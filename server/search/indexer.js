@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { Piscina } from 'piscina';
 
 import { isDamage, writeChanges } from './file.js';
@@ -8,8 +10,9 @@ import { entriesOf, withBytes } from '../documents/queries.js';
 // A save this small is indexed sooner than a thread would start.
 const INLINE_BYTES = 16 * 1024;
 const INLINE_ENTRIES = 20;
-const BATCH_BYTES = 2 * 1024 * 1024;
+const BATCH_BYTES = 1024 * 1024;
 const BATCH_ENTRIES = 1000;
+const OUTLINE_POLL_MS = 50;
 
 const isSearchable = ({ kind, deletedAt }) => kind === 'note' && !deletedAt;
 
@@ -22,7 +25,8 @@ export const createIndexer = (app, files) => {
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: 5000,
-    resourceLimits: { maxYoungGenerationSizeMb: 12 },
+    // Under a low ceiling V8 also collects sooner.
+    resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 500 },
   });
   let closing = false;
 
@@ -40,6 +44,12 @@ export const createIndexer = (app, files) => {
     return seq === 0 || (await commits.orderBy('seq').limit(1).executeTakeFirst())?.id === commitId;
   };
 
+  /** After a bulk write titles and tags are parsed behind. The index follows that work closely, and never repeats it. */
+  const awaitOutlines = async (vaultId, entries) => {
+    const unparsed = () => entries.clearSelect().select('id').where('outline', 'is', null).limit(1).executeTakeFirst();
+    while (await unparsed()) await Promise.race([app.outlines.catchUp(vaultId), sleep(OUTLINE_POLL_MS)]);
+  };
+
   const readChanges = async (vaultId, after) => {
     const feed = entriesOf(db, vaultId).where('seq', '>', after);
     const columns = ['id', 'seq', 'commitId', 'kind', 'deletedAt', 'size'];
@@ -49,8 +59,9 @@ export const createIndexer = (app, files) => {
     if (!batch) return [];
 
     const live = feed.where('seq', '<=', batch.at(-1).seq).where('kind', '=', 'note').where('deletedAt', 'is', null);
+    await awaitOutlines(vaultId, live);
     const notes = new Map();
-    for (const entry of await app.outlines.fill(await withBytes(live).execute())) {
+    for (const entry of await withBytes(live).execute()) {
       const { title, path, tags } = summaryOf(entry);
       notes.set(entry.id, { title, path, tags, bytes: entry.bytes });
     }

@@ -1,9 +1,13 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { titleOf } from '../../core/markdown/outline.js';
 import { parseQuery, passesFilters, rankNotes, searchNotes } from '../../core/search/index.js';
-import { withBytes } from '../documents/queries.js';
+import { readBytes } from '../documents/queries.js';
 
 // Behind a very large import, a query answers from what is indexed so far.
 const LONGEST_WAIT_MS = 8000;
+// Larger notes are read and quoted one at a time, with other requests served in between.
+const SMALL_NOTE_BYTES = 64 * 1024;
 
 /** Keyword search over one vault at a time. The caller has checked access. */
 export const createKeywords = (app, files, indexer) => {
@@ -19,18 +23,25 @@ export const createKeywords = (app, files, indexer) => {
     });
 
   const readNotes = async (vaultId, ids) => {
-    const wanted = db
+    // A phrase may take many rounds of this, and SQLite's reads never yield by themselves.
+    await nextTurn();
+    const entries = await db
       .selectFrom('entries')
-      .select(['id', 'vaultId', 'path', 'deletedAt', 'outline'])
-      .where('id', 'in', ids);
+      .leftJoin('contents', (join) =>
+        join.onRef('entryId', '=', 'id').onRef('contents.etag', '=', 'entries.etag').on('size', '<=', SMALL_NOTE_BYTES),
+      )
+      .select(['id', 'vaultId', 'path', 'deletedAt', 'outline', 'entries.etag', 'bytes'])
+      .where('id', 'in', ids)
+      .execute();
     // Narrowed here and not in SQL, where the planner could take the vault's index and read all of it.
-    return (await withBytes(wanted).execute())
+    return entries
       .filter((entry) => entry.vaultId === vaultId && !entry.deletedAt)
-      .map(({ id, path, outline, bytes }) => ({
+      .map(({ id, path, outline, etag, bytes }) => ({
         id,
         path,
         title: titleOf(path, JSON.parse(outline) ?? {}),
-        body: bytes.toString(),
+        body: bytes?.toString(),
+        readBody: () => nextTurn().then(async () => (await readBytes(db, id, etag))?.toString()),
       }));
   };
 

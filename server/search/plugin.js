@@ -6,8 +6,8 @@ import { createIndexFiles } from './files.js';
 import { createIndexer } from './indexer.js';
 import { createKeywords } from './keywords.js';
 
-// Gathers a burst of writes into one batch. A query never waits for it.
-const GATHER_MS = 500;
+// Indexing waits for a pause in the writes, so that it never slows an import. A query does not wait for that.
+const QUIET_MS = 500;
 const SWEEP_MS = 60 * 60_000;
 
 /** Each server process indexes for itself, so this follows notices and not the job table, which only one would run. */
@@ -25,9 +25,9 @@ export default plugin(
       indexer.catchUp(vaultId).catch(report);
     };
     const unsubscribe = app.notices.subscribe('vault', ({ vaultId, deleted }) => {
-      if (deleted) clearTimeout(timers.get(vaultId));
+      clearTimeout(timers.get(vaultId));
       if (deleted) follow(vaultId);
-      else if (!timers.has(vaultId)) timers.set(vaultId, setTimeout(follow, GATHER_MS, vaultId).unref());
+      else timers.set(vaultId, setTimeout(follow, QUIET_MS, vaultId).unref());
     });
     const sweeper = setInterval(() => keywords.sweep().catch(report), SWEEP_MS).unref();
 

@@ -6,6 +6,7 @@ import fc from 'fast-check';
 
 import { startServer } from '../../../server/__tests__/harness.js';
 import { createClient, createMemoryStorage, openReplica } from '../../index.js';
+import { createLive } from '../../live/index.js';
 import { createSearch } from '../index.js';
 
 const WORDS = [
@@ -48,7 +49,7 @@ const setUp = async (t) => {
   const open = async (options) => {
     const fetchIfOnline = (...request) => (state.online ? fetch(...request) : Promise.reject(new TypeError('offline')));
     const client = createClient({ url: server.url, session: account, fetch: fetchIfOnline });
-    const replica = await openReplica({ client, storage, account: account.email });
+    const replica = await openReplica({ client, storage, account: account.email, live: createLive });
     await replica.sync();
     const search = createSearch(replica, options);
     const close = () => search.close().then(replica.close);
@@ -71,6 +72,25 @@ test('offline, a new note, an edit, a rename and a delete each show in the next 
   assert.deepEqual([await titles('one'), await titles('fruit')], [[], ['Fruit']]);
   await vault.deleteNote(id);
   assert.deepEqual(await titles('pears'), []);
+});
+
+test('unsent edits of a shared note are found', async (t) => {
+  const { account, id, open, state } = await setUp(t);
+  const note = await account.addNote({ id }, 'One.md', 'apples');
+  await account.ok('POST', `/documents/${note.id}/collaborators`, {
+    email: (await server.signUp()).email,
+    role: 'edit',
+  });
+  const { vault, titles } = await open();
+  assert.deepEqual(await titles('apples'), ['One']);
+  state.online = false;
+  for (const [base, body] of [
+    ['apples', 'pears'],
+    ['pears', 'plums'],
+  ]) {
+    await vault.saveNote(note.id, { body, base });
+    assert.deepEqual([await titles(base), await titles(body)], [[], ['One']]);
+  }
 });
 
 test('notes are indexed in the background, and not again at the next launch', async (t) => {
