@@ -7,7 +7,7 @@ import { unreachable } from '../client.js';
 const LARGE_UPDATE = 256 * 1024;
 const LARGE_TIMEOUT_MS = 5 * 60_000;
 /** The server will never take these edits. */
-const FOR_GOOD = new Set(['forbidden', 'unknown_history', 'invalid_message']);
+const FOR_GOOD = new Set(['forbidden', 'unknown_history', 'invalid_message', 'too_many_edits']);
 
 const textOf = ({ update }) => {
   const doc = new Y.Doc();
@@ -31,8 +31,8 @@ export const exchange = async (host, copyOf, note) => {
     answer = await host.client.exchangeUpdates(request, { timeout, signal: host.signal });
   } catch (error) {
     if (error.code === 'not_found') return copy?.retire('removed');
-    if (outgoing && error.status === 413) outgoing.refuse(error);
-    else if (outgoing && FOR_GOOD.has(error.code)) await copy.retire('reset');
+    if (outgoing && FOR_GOOD.has(error.code)) await copy.retire('reset');
+    else if (outgoing && error.status === 413) outgoing.refuse(error);
     else throw error;
     return exchange(host, copyOf, note);
   }

@@ -6,7 +6,8 @@ import { LIMITS } from '../../core/limits.js';
 import { captureUpdate, LIVE, liveText } from '../../core/live.js';
 
 const MIB = 1024 * 1024;
-const MAX_PIECES = 200_000;
+// Yjs takes more than linear time over the edits of one update, and everyone on the server waits for it.
+export const MAX_EDITS = 20_000;
 
 export const malformed = (what) => new VaultError(400, 'invalid_message', `The ${what} cannot be read.`);
 
@@ -17,20 +18,30 @@ const isPlainText = (struct) =>
     (struct.parent === null || struct.parent === LIVE.textName) &&
     struct.parentSub === null);
 
-/** A device's base64 update as bytes, if it only adds and deletes plain text in the note's body. */
+/** A device's base64 update as `{ bytes, structs, ds }`, if it only adds and deletes plain text in the note's body. */
 export const readUpdate = (base64) => {
-  const update = Buffer.from(base64, 'base64');
-  let structs;
+  const bytes = Buffer.from(base64, 'base64');
+  let decoded;
   try {
-    ({ structs } = Y.decodeUpdate(update));
+    decoded = Y.decodeUpdate(bytes);
   } catch {
     throw malformed('update');
   }
-  if (structs.length > MAX_PIECES) {
-    throw new VaultError(413, 'too_large', `An update may hold at most ${MAX_PIECES} separate edits.`);
-  }
-  if (!structs.every(isPlainText)) throw new VaultError(400, 'invalid_message', 'An update may hold only text.');
-  return update;
+  if (!decoded.structs.every(isPlainText))
+    throw new VaultError(400, 'invalid_message', 'An update may hold only text.');
+  return { bytes, ...decoded };
+};
+
+/** The insertions and deletions of an update. It may repeat every earlier deletion, which costs little. */
+const countEdits = ({ store }, { structs, ds }) => {
+  const isDeleted = (client, clock) =>
+    clock < Y.getState(store, client) && Y.getItem(store, Y.createID(client, clock)).deleted;
+  const isNew = (client, { clock, len }) =>
+    !isDeleted(client, clock) || !isDeleted(client, clock + Math.max(len - 1, 0));
+  return [...ds.clients].reduce(
+    (sum, [client, ranges]) => sum + ranges.filter((range) => isNew(client, range)).length,
+    structs.length,
+  );
 };
 
 /** A shared note's Yjs document in memory. */
@@ -65,7 +76,10 @@ export const createState = () => {
     },
 
     /** Applies a device's update and gives what was new in it. After it throws, this state is of no further use. */
-    accept(update) {
+    accept({ bytes: update, ...decoded }) {
+      if (countEdits(doc, decoded) > MAX_EDITS) {
+        throw new VaultError(413, 'too_many_edits', `An update may hold at most ${MAX_EDITS} separate edits.`);
+      }
       if (bytesAtMost + update.length <= LIMITS.noteBytes) {
         bytesAtMost += update.length;
         return applyWhole(update);

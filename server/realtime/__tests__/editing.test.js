@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import { unzipSync } from 'fflate';
 import * as Y from 'yjs';
 
 import { backUp, base64, joinNote, shareNote, until } from './support.js';
@@ -48,6 +49,26 @@ test('concurrent typing converges, and every read reflects what was acknowledged
   await bob.insert(-1, '!');
   const { changes } = await owner.ok('GET', `/vaults/${vault.id}/changes`);
   assert.equal(changes.find(({ id }) => id === stored.id).body, 'quarterly middle #later zebra!');
+});
+
+test('an export and a WebDAV client see acknowledged edits, and a WebDAV write reaches the session', async () => {
+  const { ann, bob, owner, vault } = await pairOn('text');
+  const { secret } = await owner.ok('POST', '/app-passwords', { label: 'editor' });
+  const authorization = `Basic ${base64(`${owner.email}:${secret}`)}`;
+  const dav = (method, body, headers) =>
+    server.call(method, `/dav/${vault.id}/Private/Plan.md`, body, { authorization, ...headers });
+
+  await bob.insert(0, 'exported ');
+  const files = unzipSync((await owner.call('GET', `/vaults/${vault.id}/export`)).bytes);
+  assert.equal(Buffer.from(files['Private/Plan.md']).toString(), 'exported text');
+  await bob.insert(0, 'mounted ');
+  const { bytes, headers } = await dav('GET');
+  assert.equal(String(bytes), 'mounted exported text');
+
+  await bob.insert(0, 'newer ');
+  assert.equal((await dav('PUT', Buffer.from('stale'), { 'if-match': headers.get('etag') })).status, 412);
+  await dav('PUT', Buffer.from('replaced text'));
+  await Promise.all([ann.shows('replaced text'), bob.shows('replaced text')]);
 });
 
 test('the body follows by itself, under the name of whoever typed last', async () => {
