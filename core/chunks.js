@@ -7,6 +7,8 @@ const SCRAP_SHARE = 0.25;
 /** A section this long has its own windows, since a mix of subjects blurs a vector. */
 const SECTION_TOKENS = 20;
 const HEADING_LENGTH = 120;
+/** Past this many, a note's headings are read as ordinary lines. */
+const MOST_HEADINGS = 50_000;
 const FIRST_WIDE_CHARACTER = 0x2e80;
 
 /** A line that goes on in lower case has only been wrapped. */
@@ -39,33 +41,41 @@ const tokensIn = (text, start, end) => {
 
 const pieceOf = (text, start, end) => ({ start, end, tokens: tokensIn(text, start, end) });
 
-const piecesAt = (text, { start, end }, cuts) =>
-  [...cuts, end].map((cut, index) => pieceOf(text, index ? cuts[index - 1] : start, cut));
+// A generator, like the cuts, because a note can have millions of breaks.
+const piecesAt = function* (text, { start, end }, cuts) {
+  let from = start;
+  for (const to of cuts) {
+    yield pieceOf(text, from, to);
+    from = to;
+  }
+  yield pieceOf(text, from, end);
+};
 
 /** Joins each piece to the one before it while `belong` says so. */
 const join = (pieces, belong) => {
   const joined = [];
   for (const piece of pieces) {
     const last = joined[joined.length - 1];
-    if (last && belong(last, piece)) Object.assign(last, { end: piece.end, tokens: last.tokens + piece.tokens });
-    else joined.push({ ...piece });
+    if (last && belong(last, piece)) {
+      last.end = piece.end;
+      last.tokens += piece.tokens;
+    } else joined.push({ ...piece });
   }
   return joined;
 };
 
-const cutsAt = (text, { start, end }, pattern) =>
-  Array.from(text.slice(start, end).matchAll(pattern), (match) => start + match.index + match[0].length);
+const cutsAt = function* (text, { start, end }, pattern) {
+  for (const match of text.slice(start, end).matchAll(pattern)) yield start + match.index + match[0].length;
+};
 
-const cutsEvery = (text, { start, end }, step) => {
-  const cuts = [];
-  for (let at = start + step; at < end; at += step) cuts.push(splitsPair(text, at) ? at - 1 : at);
-  return cuts;
+const cutsEvery = function* (text, { start, end }, step) {
+  for (let at = start + step; at < end; at += step) yield splitsPair(text, at) ? at - 1 : at;
 };
 
 /** Cuts a piece down to `limit` tokens at the best breaks that it has. */
 const cut = (text, piece, limit, level = 0) => {
   if (piece.tokens <= limit) return [piece];
-  if (level === BREAKS.length) return piecesAt(text, piece, cutsEvery(text, piece, Math.ceil(limit)));
+  if (level === BREAKS.length) return [...piecesAt(text, piece, cutsEvery(text, piece, Math.ceil(limit)))];
 
   const parts = piecesAt(text, piece, cutsAt(text, piece, BREAKS[level]));
   return join(parts, (a, b) => a.tokens + b.tokens <= limit).flatMap((part) => cut(text, part, limit, level + 1));
@@ -74,12 +84,8 @@ const cut = (text, piece, limit, level = 0) => {
 /** Cuts at the given headings first. Scraps then join a neighbour, which may take it a little past `limit`. */
 const divide = (text, range, headings, limit, leastSection = limit * SCRAP_SHARE) => {
   const scrap = limit * SCRAP_SHARE;
-  const sections = piecesAt(
-    text,
-    range,
-    headings.map(({ start }) => start),
-  );
-  const pieces = sections.flatMap((section) =>
+  const starts = headings.map(({ start }) => start);
+  const pieces = [...piecesAt(text, range, starts)].flatMap((section) =>
     join(
       cut(text, section, limit),
       (a, b) => Math.min(a.tokens, b.tokens) < scrap && a.tokens + b.tokens <= limit + scrap,
@@ -101,7 +107,7 @@ const headingsOf = (body) => {
     } else {
       open.length = hashes.length;
       open[hashes.length - 1] = rest.slice(0, HEADING_LENGTH).trim();
-      headings.push({ start: index, trail: open.filter(Boolean) });
+      if (headings.push({ start: index, trail: open.filter(Boolean) }) === MOST_HEADINGS) break;
     }
   }
   return headings;
@@ -165,7 +171,7 @@ export const splitWindow = (text, window, count) => {
  * @param {{ start: number, end: number }} window
  */
 export const sentencesOf = (text, window) =>
-  piecesAt(text, window, cutsAt(text, window, SENTENCE_END))
+  [...piecesAt(text, window, cutsAt(text, window, SENTENCE_END))]
     .map((sentence) => trimmed(text, sentence))
     .filter(hasText);
 

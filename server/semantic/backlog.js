@@ -90,7 +90,7 @@ export const createBacklog = (app, modelId) => {
     /** Puts the account behind the others that wait. */
     requeue: (ownerId) => queue(db, ownerId, 0, { keepEarlier: false }),
 
-    /** The account's entries whose wait is over, newest first. */
+    /** The account's entries whose wait is over: deleted ones, then the newest. */
     due: (ownerId, limit) =>
       behindOf(ownerId)
         .select(['entries.id', 'entries.size'])
@@ -100,6 +100,7 @@ export const createBacklog = (app, modelId) => {
             eb('entries.deletedAt', 'is not', null),
           ]),
         )
+        .orderBy((eb) => eb('entries.deletedAt', 'is', null))
         .orderBy('entries.updatedAt', 'desc')
         .limit(limit)
         .execute(),

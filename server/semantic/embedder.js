@@ -82,6 +82,7 @@ export const createEmbedder = async (app) => {
     problem: () => failure?.error.message ?? null,
     embedQuery: task('queries', 'embedQuery'),
     embedChunkNow: task('queries', 'embedChunk'),
+    chunksOf: task('background', 'chunksOf'),
     embedChunk: task('background', 'embedChunk'),
     close: () => close(pools),
   };

@@ -1,7 +1,7 @@
 import { silenceRuntime } from './models.js';
 import { PROBES } from './probes.js';
 import { dot, quantize, unit } from './vectors.js';
-import { proseOf, sentencesOf, splitWindow } from '../../core/chunks.js';
+import { chunkNote, proseOf, sentencesOf, splitWindow } from '../../core/chunks.js';
 
 const MAX_WIDTH = 1536;
 /** The title and headings may take this much of the model's input. */
@@ -24,6 +24,13 @@ export const importTransformers = async (cacheFolder) => {
   const transformers = await import('@huggingface/transformers');
   Object.assign(transformers.env, { cacheDir: cacheFolder, logLevel: transformers.LogLevel.NONE });
   return transformers;
+};
+
+/** A note's chunks as `embedChunk` takes them. An empty note is still found by its title. */
+export const chunksOf = ({ title, body }) => {
+  const chunks = chunkNote(body);
+  if (chunks.length === 0) chunks.push({ start: 0, text: '', windows: [{ start: 0, end: 0, headings: [] }] });
+  return chunks.map((chunk) => ({ ...chunk, title: title.slice(0, CONTEXT_LENGTH) }));
 };
 
 /** The sum of the model's output for the tokens from `from` to `to`. */
@@ -98,6 +105,7 @@ export const loadEncoder = async (model) => {
   const windowsOf = ({ title, text, windows }) => windows.flatMap((window) => fit(title, text, window));
 
   return {
+    chunksOf,
     windowsOf,
 
     /** A query's vector, and the model's `fluency` in its language, from 0 to 1. */
@@ -107,7 +115,7 @@ export const loadEncoder = async (model) => {
     },
 
     /**
-     * A chunk from `chunkNote`, with its note's `title`, as window ranges and their vectors end to end.
+     * A chunk from `chunksOf` as window ranges and their vectors end to end.
      * @param {{ unrelated: number }} scale from `measure`
      */
     async embedChunk(chunk, scale) {

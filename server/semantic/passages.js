@@ -1,4 +1,4 @@
-import { chunksOf } from './indexer.js';
+import { chunksOf } from './encoder.js';
 import { titleOf } from '../../core/markdown/outline.js';
 import { inChunks } from '../database/chunks.js';
 import { readBytes } from '../documents/queries.js';
@@ -84,7 +84,7 @@ export const readPassages = async (db, notes, windows) => {
 /** Embeds one range of a note on the spot, and gives its passages with their vectors. */
 export const embedRange = async (embedder, note, body, [from, to]) => {
   const passages = [];
-  for (const piece of chunksOf(note.title, body.slice(from, to))) {
+  for (const piece of chunksOf({ title: note.title, body: body.slice(from, to) })) {
     const { windows, vector } = await embedder.embedChunkNow(piece);
     const chunk = { start: from + piece.start, text: piece.text };
     const width = vector.length / windows.length;

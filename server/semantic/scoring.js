@@ -24,6 +24,7 @@ const CHANCE = {
   ofWordsAlone: 0.12,
 };
 const RIVAL_REACH = 0.2;
+const RIVALS_COUNTED = 200;
 const COVERAGE_AS_EVIDENCE = 0.2;
 const SURE_COVERAGE = 0.9;
 
@@ -31,9 +32,11 @@ const SURE_COVERAGE = 0.9;
 export const meaningOf = (similarity, { unrelated, related }) =>
   (MEANING_OF_AN_ANSWER * (similarity - unrelated)) / (related - unrelated);
 
-/** About how many of a note's windows come as close to the query as one with this `meaning`. */
+/** About how many of a note's windows, given closest first, come as close to the query as one with this `meaning`. */
 export const rivalsOf = (meaning, windows) =>
-  windows.reduce((sum, other) => sum + Math.min(1, Math.exp((other.meaning - meaning) / RIVAL_REACH)), 0);
+  windows
+    .slice(0, RIVALS_COUNTED)
+    .reduce((sum, other) => sum + Math.min(1, Math.exp((other.meaning - meaning) / RIVAL_REACH)), 0);
 
 /**
  * Judges passages for one query. A passage has a `meaning`, the `coverage` of the query's words in its text, the `bm25`

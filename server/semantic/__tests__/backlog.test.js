@@ -93,7 +93,7 @@ test('embeddings and the chat go with their vault', async () => {
   const { owner, vault, notes, ask, chunksOf } = await server.embeddedVaultWith({ 'Pet.md': DOG });
   await ask('dog vaccination');
   await owner.ok('DELETE', `/vaults/${vault.id}`);
-  await server.app.jobs.drain();
+  await server.embed(0);
   assert.deepEqual(await chunksOf(notes['Pet.md']), []);
   for (const table of ['embeddedVaults', 'embeddedNotes', 'chatMessages'])
     assert.deepEqual(await rowsOf(table, vault), []);

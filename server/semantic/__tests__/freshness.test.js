@@ -16,8 +16,7 @@ const watchEmbedding = (t, standIn) => t.mock.method(server.app.semantic.embedde
 test('a save is embedded after the wait, and another save starts the wait again', async () => {
   const { owner, notes, status, pathsFor } = await server.vaultWith({ 'Pet.md': 'Nothing yet.' });
   const pendingAfter = async (ms) => {
-    server.travel(ms);
-    await server.app.jobs.drain();
+    await server.embed(ms);
     return (await status()).semanticPending;
   };
   assert.equal(await pendingAfter(EMBED_DELAY_MS / 2), 1);
@@ -50,7 +49,7 @@ test('a deleted note is gone at once, its chunks follow, and it is found again o
   await remove(notes['Pet.md']);
   assert.deepEqual(await pathsFor('dog vaccination'), []);
   assert.equal((await ask('dog vaccination')).kind, 'nothing_relevant');
-  await server.app.jobs.drain();
+  await server.embed(0);
   assert.deepEqual(await chunksOf(notes['Pet.md']), []);
 
   await owner.ok('POST', `/vaults/${vault.id}/trash/${notes['Pet.md'].id}/restore`);

@@ -21,9 +21,9 @@ export const filler = (count, from = 0) =>
 export const startSemanticServer = async (env = {}) => {
   const server = await startServer(Object.assign(env, { MDVAULT_EMBED_THREADS: '1' }));
 
-  /** Lets the wait after a save pass, and embeds everything that is then due. */
-  const embed = async () => {
-    server.travel(EMBED_DELAY_MS);
+  /** Lets some time pass, by default the wait after a save, and runs every job that is then due. */
+  const embed = async (ms = EMBED_DELAY_MS) => {
+    server.travel(ms);
     const jobs = server.app.db.selectFrom('jobs').select('key');
     do await server.app.jobs.drain();
     while (await jobs.where('runAt', '<=', server.app.timestamp()).executeTakeFirst());
