@@ -23,8 +23,6 @@ export const createKeywords = (app, files, indexer) => {
     });
 
   const readNotes = async (vaultId, ids) => {
-    // A phrase may take many rounds of this, and SQLite's reads never yield by themselves.
-    await nextTurn();
     const entries = await db
       .selectFrom('entries')
       .leftJoin('contents', (join) =>
@@ -49,9 +47,12 @@ export const createKeywords = (app, files, indexer) => {
     /** Results with snippets for what a user typed, as `POST /search` answers. */
     search(vaultId, text, { limit } = {}) {
       const query = parseQuery(text);
-      return withIndex(vaultId, (index) =>
-        searchNotes(query, { index, limit, readNotes: (ids) => readNotes(vaultId, ids) }),
-      );
+      const read = async (ids) => {
+        // A phrase may take many rounds of reading, and SQLite's reads never yield by themselves.
+        if (query.phrases.length > 0) await nextTurn();
+        return readNotes(vaultId, ids);
+      };
+      return withIndex(vaultId, (index) => searchNotes(query, { index, limit, readNotes: read }));
     },
 
     /**
