@@ -1,6 +1,6 @@
 import { describeText } from './editing.js';
 import { textsOf } from './outbox.js';
-import { setHead } from './store.js';
+import { newHead, setHead } from './store.js';
 import { SHARED } from './view.js';
 import { seqOf } from '../../core/feed.js';
 
@@ -85,9 +85,10 @@ export const salvage = async (context) => {
     for (const token of drafts.filter((each) => !used.has(each))) {
       const [body] = await store.readBlobs([token]);
       if (body === undefined) continue;
-      const [, owner, noteId] = token.match(DRAFT);
-      const vaultId = next.root.vaults[owner] ? owner : SHARED;
-      const name = context.viewOf(owner).get(noteId)?.path.replace(/\.md$/i, '') ?? 'Note';
+      const [, vaultId, noteId] = token.match(DRAFT);
+      // The heads will give the vault its name again.
+      if (vaultId !== SHARED && !next.root.vaults[vaultId]) setHead(next, vaultId, newHead({ id: vaultId, name: '' }));
+      const name = context.viewOf(vaultId).get(noteId)?.path.replace(/\.md$/i, '') ?? 'Note';
       const docId = newId();
       const path = `${name} (recovered ${changes.length + 1}).md`;
       const payload = { kind: 'note', path, isCopy: true, ...describeText(body), text: token };

@@ -1,0 +1,111 @@
+export const SERVER_URL = 'http://localhost';
+
+const PORTAL = () => new Response('<html>Welcome to the airport</html>', { headers: { 'content-type': 'text/html' } });
+
+const responseOf = ({ statusCode: status, rawPayload, headers }) =>
+  new Response(status === 204 ? null : rawPayload, {
+    status,
+    headers: { 'content-type': headers['content-type'] ?? '' },
+  });
+
+/**
+ * A network on which nothing moves until the run says so. Each packet is a request or a reply on its way; `deliver`
+ * takes it one step, and the others lose, repeat or damage it.
+ */
+export const createNetwork = ({ server, log }, watch) => {
+  const sockets = new Set();
+  let packets = [];
+  let unsubscribe;
+
+  const take = (packet) => (packets = packets.filter((each) => each !== packet));
+  const nobody = { resolve() {}, reject() {} };
+  const describe = ({ device, request, reply }) =>
+    `${reply ? `reply ${reply.statusCode} to` : 'request'} ${request.method} ${request.url
+      .split(/[/?]/)
+      .filter((part) => /^[a-z]+$/.test(part))
+      .join('/')} of ${device.name}`;
+
+  const drop = (packet) => {
+    take(packet);
+    packet.caller.reject(new TypeError('fetch failed'));
+  };
+
+  const network = {
+    get packets() {
+      return packets;
+    },
+    sockets,
+
+    /** The `fetch` and `WebSocket` of one life of a device. */
+    connect: (device, life) => ({
+      fetch: (address, { method, headers, body, signal }) =>
+        new Promise((resolve, reject) => {
+          if (life.isOver || !device.isOnline || signal.aborted) throw new TypeError('fetch failed');
+          signal.addEventListener('abort', () => reject(signal.reason));
+          const request = { method, url: address.slice(SERVER_URL.length), headers, payload: body };
+          packets.push({ device, life, request, caller: { resolve, reject } });
+        }),
+      WebSocket: class {
+        constructor() {
+          sockets.add(Object.assign(this, { device, life, waiting: [{}] }));
+        }
+        close() {
+          sockets.delete(this);
+        }
+      },
+    }),
+
+    async deliver(packet) {
+      log(`deliver ${describe(packet)}`);
+      take(packet);
+      if (packet.reply) return packet.caller.resolve(responseOf(packet.reply));
+      const reply = await watch(packet, () => server.app.inject(packet.request));
+      return packets.push({ ...packet, reply });
+    },
+
+    drop(packet) {
+      log(`drop ${describe(packet)}`);
+      drop(packet);
+    },
+
+    /** The caller gives up, or with `repeat` goes on waiting, and a request still arrives at some later time. */
+    delay(packet, { repeat }) {
+      log(`${repeat ? 'repeat' : 'time out'} ${describe(packet)}`);
+      if (!repeat) drop(packet);
+      if (!packet.reply) packets.push({ ...packet, caller: nobody, isStray: true });
+    },
+
+    /** A captive portal answers, or the reply is cut short. */
+    garble(packet) {
+      log(`garble ${describe(packet)}`);
+      take(packet);
+      const { reply } = packet;
+      const half = reply?.rawPayload.subarray(0, reply.rawPayload.length - 20);
+      packet.caller.resolve(reply && reply.statusCode !== 204 ? responseOf({ ...reply, rawPayload: half }) : PORTAL());
+    },
+
+    /** Ends the connections that `isCut` chooses. Their requests may still arrive. */
+    cut(isCut = () => true) {
+      for (const packet of packets.filter(isCut)) {
+        packet.caller.reject(new TypeError('fetch failed'));
+        if (packet.reply) take(packet);
+        else Object.assign(packet, { caller: nobody, isStray: true });
+      }
+      for (const socket of [...sockets].filter(isCut)) {
+        sockets.delete(socket);
+        if (!socket.life.isOver) socket.onclose?.();
+      }
+    },
+
+    /** Passes the server's notices on as nudges. To be called again after a restart. */
+    listen() {
+      unsubscribe?.();
+      unsubscribe = server.app.notices.subscribe('vault', ({ ownerId, vaultId, seq }) => {
+        for (const socket of sockets) if (socket.device.user.id === ownerId) socket.waiting.push({ vaultId, seq });
+      });
+    },
+    close: () => unsubscribe(),
+  };
+  network.listen();
+  return network;
+};

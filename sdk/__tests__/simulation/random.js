@@ -1,0 +1,23 @@
+import { createCipheriv, hash } from 'node:crypto';
+
+/** Every choice of a run comes from here, so a seed decides the run. */
+export const createRandom = (seed) => {
+  const stream = createCipheriv('aes-256-ctr', hash('sha256', String(seed), 'buffer'), Buffer.alloc(16));
+  const next = () => stream.update(Buffer.alloc(4)).readUInt32LE() / 2 ** 32;
+  const below = (limit) => Math.floor(next() * limit);
+  return {
+    below,
+    chance: (probability) => next() < probability,
+    pick: (items) => items[below(items.length)],
+    shuffle: (items) =>
+      items
+        .map((item) => [next(), item])
+        .sort(([a], [b]) => a - b)
+        .map(([, item]) => item),
+    /** One of the items, each as likely as its `weight`. */
+    weighted(items) {
+      let left = next() * items.reduce((sum, { weight }) => sum + weight, 0);
+      return items.find(({ weight }) => (left -= weight) < 0);
+    },
+  };
+};
