@@ -1,11 +1,11 @@
 import { VaultError } from '../../core/errors.js';
 import { reasonOf } from '../outbound/outbound.js';
 
-// Never 401, which would tell the app that its own session has ended.
+// Never 401 or 5xx, which would tell the app that its own session has ended, or that its own server is down.
 export const refused = () => new VaultError(422, 'drive_refused', 'The drive refused these credentials.');
 
 export const unreachable = (cause) =>
-  new VaultError(502, 'drive_unreachable', `The drive did not answer properly. ${cause}`);
+  new VaultError(422, 'drive_unreachable', `The drive did not answer properly. ${cause}`);
 
 /** Something is wrong with one file or folder, while the drive itself works. */
 export const fileProblem = (message) => new VaultError(422, 'drive_file', message);

@@ -2,6 +2,7 @@ import { asidesOf, endAside } from './asides.js';
 import { readLocks } from './locks.js';
 import { VaultError } from '../../core/errors.js';
 import { foldName, folderOf, isNotePath } from '../../core/paths.js';
+import { prepared } from '../database/prepared.js';
 import { liveEntries } from '../documents/queries.js';
 
 /** The top of a vault, in the shape of a folder's entry. */
@@ -18,7 +19,13 @@ export const topOf = ({ id, createdAt, updatedAt }) => ({
 export const shownEntries = (db, vaultId) =>
   liveEntries(db, vaultId).where('entries.id', 'not in', asidesOf(db, vaultId));
 
-export const shownAt = (db, vaultId, path) => shownEntries(db, vaultId).where('pathKey', '=', foldName(path));
+/** Gives `read(db, vaultId, path)` for the entry that is shown at a path, with the columns that `shape(query)` chooses. */
+export const entryReader = (shape) => {
+  const read = prepared((db, vaultId, key) =>
+    shape(shownEntries(db, vaultId).clearSelect().where('pathKey', '=', key)),
+  );
+  return async (db, vaultId, path) => (await read(db, vaultId, foldName(path)))[0];
+};
 
 /** A draft as WebDAV sees it: with its locks, without the notes that are set aside, and making no missing folders. */
 export const openView = async (draft) => {

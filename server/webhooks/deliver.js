@@ -45,7 +45,7 @@ const record = async (app, trx, webhookId, outcomes) => {
   const log = [];
   for (const { queued, ...outcome } of outcomes) {
     const { id, vaultId, event, documentId, path, attempt } = queued;
-    const dueAt = app.timestamp(FIRST_RETRY_MS * BACKOFF ** (attempt - 1));
+    const dueAt = new Date(Date.parse(outcome.createdAt) + FIRST_RETRY_MS * BACKOFF ** (attempt - 1)).toISOString();
     const change =
       isSuccess(outcome.statusCode) || attempt > RETRIES
         ? trx.deleteFrom('webhookQueue')

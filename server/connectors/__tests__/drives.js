@@ -41,7 +41,7 @@ const KINDS = {
   driveC: {
     protocol: 'sftp',
     served: BUCKET,
-    flags: (password, keyFile) => [...userFlags(password), '--key', keyFile, '--authorized-keys', ''],
+    flags: (password, keyFile) => [...userFlags(password), '--key', keyFile, '--authorized-keys', `${keyFile}.users`],
     credentials: (port, password) => ({ host: '127.0.0.1', port, username: USER, password }),
   },
 };
@@ -51,6 +51,8 @@ const folderIn = (top) => {
   const id = `Notes ${randomUUID()}`;
   const fileAt = (path) => join(top, id, path);
   const placed = (path) => (mkdirSync(dirname(fileAt(path)), { recursive: true }), fileAt(path));
+  // With its cache off, rclone reads every folder on the way for each request, so earlier tests' folders would slow it.
+  for (const earlier of readdirSync(top)) rmSync(join(top, earlier), { recursive: true });
   mkdirSync(fileAt(''));
   return {
     id,
@@ -85,12 +87,16 @@ export const startDrive = async (provider, extraFlags = []) => {
       ['--dir-cache-time=0s', ...flags(password, keyFile), ...extraFlags],
       port,
     );
+  const passphrase = 'of the key';
+  const userKey = ssh2.utils.generateKeyPairSync('ecdsa', { bits: 256, passphrase, cipher: 'aes256-ctr', rounds: 1 });
+  writeFileSync(`${keyFile}.users`, userKey.public);
   changeHostKey();
   let running = await serve(DRIVE_PASSWORD);
 
   return {
     provider,
     changeHostKey,
+    userKey: { privateKey: userKey.private, passphrase },
     credentials: (password = DRIVE_PASSWORD) => credentials(running.port, password),
     addFolder: () => folderIn(join(root, BUCKET)),
     stop: () => running.stop(),

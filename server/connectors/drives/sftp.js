@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import ssh2 from 'ssh2';
 
 import { readNoteBytes } from './http.js';
+import { readPrivateKey } from './privateKey.js';
 import { VaultError } from '../../../core/errors.js';
 import { folderOf, joinPath } from '../../../core/paths.js';
 import { fileProblem, noFolder, refused, unreachable } from '../errors.js';
@@ -15,13 +16,11 @@ const PERMISSIONS = 0o777;
 /** As `ssh-keygen -l` prints it. */
 const fingerprintOf = (key) => `SHA256:${hash('sha256', key, 'base64').replace(/=+$/, '')}`;
 
-const signIn = async (client, sock, { username, password, privateKey, passphrase }, pinned) => {
+const signIn = async (client, options, pinned) => {
   let hostKey;
   // This runs before any credential is sent.
   const hostVerifier = (key) => (hostKey = fingerprintOf(key)) === (pinned ?? hostKey);
-  const ready = once(client, 'ready');
-  client.connect({ sock, username, password, privateKey, passphrase, hostVerifier });
-  await ready.catch((error) => {
+  await once(client.connect({ ...options, hostVerifier }), 'ready').catch((error) => {
     if (error.level === 'client-authentication') throw refused();
     if (!pinned || !hostKey || hostKey === pinned) throw error;
     const message = `The server's host key is now ${hostKey}, not ${pinned}. If that is expected, disconnect it and connect again.`;
@@ -30,17 +29,17 @@ const signIn = async (client, sock, { username, password, privateKey, passphrase
   return hostKey;
 };
 
-const checkKey = ({ privateKey, passphrase }) => {
-  const parsed = privateKey && ssh2.utils.parseKey(privateKey, passphrase);
-  if (parsed instanceof Error)
-    throw new VaultError(422, 'drive_refused', `The private key cannot be read: ${parsed.message}`);
-};
+const waysToSignIn = ({ username, password, privateKey, passphrase }) =>
+  [
+    privateKey && { type: 'publickey', username, key: readPrivateKey(privateKey, passphrase) },
+    password && { type: 'password', username, password },
+  ].filter(Boolean);
 
 const unless = (code, fallback) => (error) => (error.code === code ? fallback : Promise.reject(error));
 
 /** @type {import('./index.js').Open} */
 export const open = async (credentials, { outbound, signal, hostKey: pinned }) => {
-  checkKey(credentials);
+  const authHandler = waysToSignIn(credentials);
   const sock = await outbound.connect(credentials.host, credentials.port ?? 22, signal);
   const client = new ssh2.Client().on('error', () => sock.destroy());
 
@@ -58,7 +57,7 @@ export const open = async (credentials, { outbound, signal, hostKey: pinned }) =
   };
 
   const hostKey = await whileOpen((done) =>
-    signIn(client, sock, credentials, pinned).then((key) => done(null, key), done),
+    signIn(client, { sock, username: credentials.username, authHandler }, pinned).then((key) => done(null, key), done),
   );
   const sftp = (await whileOpen((done) => client.sftp(done))).on('error', () => sock.destroy());
   const call = (name, ...args) => whileOpen((done) => sftp[name](...args, done));

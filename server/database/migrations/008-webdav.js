@@ -32,6 +32,8 @@ export const up = async (db) => {
     .addColumn('entryId', 'text', (column) => partOf('entries')(column).primaryKey())
     .addColumn('vaultId', 'text', partOf('vaults'))
     .addColumn('etag', 'text', required)
+    .addColumn('path', 'text', required)
+    // The note's own id when its backup name is a note's name too.
     .addColumn('backupId', 'text', required)
     .execute();
   await db.schema.createIndex('davAsides_vault').on('davAsides').column('vaultId').execute();

@@ -35,5 +35,5 @@ export const serveWithRclone = async (protocol, folder, flags, port = 0) => {
     });
     exit.then(() => reject(new Error(`rclone did not start: ${log.join('\n')}`)), reject);
   });
-  return { port: await listening, stop: () => child.kill('SIGKILL') && exit };
+  return { port: await listening, pid: child.pid, stop: () => child.kill('SIGKILL') && exit };
 };

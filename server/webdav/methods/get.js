@@ -4,9 +4,11 @@ import { sendFile } from '../../documents/routes/folders.js';
 import { notFound } from '../../errors.js';
 import { names, preconditionFailed } from '../conditions.js';
 import { httpDate } from '../properties.js';
-import { shownAt, topOf } from '../view.js';
+import { entryReader, topOf } from '../view.js';
 
 const ONE_RANGE = /^bytes=(?:(\d+)-(\d*)|-(\d+))$/;
+
+const readFile = entryReader((query) => withBytes(query).select(['kind', 'path', 'entries.etag', 'size', 'updatedAt']));
 
 /** The first and last byte that the request asks for. Any other form of range is answered with the whole file. */
 const rangeOf = ({ headers }, entry) => {
@@ -18,7 +20,7 @@ const rangeOf = ({ headers }, entry) => {
 
 export const get = async (request, reply, path) => {
   const { server, vault, headers } = request;
-  const entry = path ? await withBytes(shownAt(server.db, vault.id, path)).executeTakeFirst() : topOf(vault);
+  const entry = path ? await readFile(server.db, vault.id, path) : topOf(vault);
   if (!entry) throw notFound('file or folder');
   if (entry.kind === 'folder') return reply.send('This is a WebDAV folder. Open its address in a WebDAV client.\n');
   if (headers['if-match'] && !names(headers['if-match'], entry)) throw preconditionFailed('The file has changed.');

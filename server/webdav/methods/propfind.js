@@ -4,17 +4,20 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import { sql } from 'kysely';
 
 import { VaultError } from '../../../core/errors.js';
+import { LIMITS } from '../../../core/limits.js';
 import { inChunks } from '../../database/chunks.js';
-import { inside } from '../../documents/queries.js';
+import { prepared } from '../../database/prepared.js';
 import { notFound } from '../../errors.js';
 import { hrefsOf } from '../addresses.js';
 import { readXmlBody } from '../body.js';
 import { readLocks } from '../locks.js';
 import { keyOf, LIVE, MULTISTATUS_END, MULTISTATUS_START, propstat, readProperties, response } from '../properties.js';
-import { shownAt, shownEntries, topOf } from '../view.js';
+import { entryReader, shownEntries, topOf } from '../view.js';
 import { childAt, dav, elementsOf, writeXml, XML_TYPE } from '../xml.js';
 
 const COLUMNS = ['kind', 'path', 'pathKey', 'etag', 'size', 'createdAt', 'updatedAt', 'properties'];
+const AFTER_EVERY_KEY = '\u{10ffff}'.repeat(LIMITS.pathBytes);
+const ENTRIES_PER_TURN = 500;
 
 /** The Depth header, which must be one of `allowed`. */
 export const depthOf = ({ headers: { depth = 'infinity' } }, allowed) => {
@@ -23,18 +26,33 @@ export const depthOf = ({ headers: { depth = 'infinity' } }, allowed) => {
 };
 
 const withProperties = (query) =>
-  query.leftJoin('davProperties', 'davProperties.id', 'entries.id').clearSelect().select(COLUMNS).execute();
+  query.leftJoin('davProperties', 'davProperties.id', 'entries.id').clearSelect().select(COLUMNS);
+
+const readEntry = entryReader(withProperties);
+
+const readBetween = (narrow) =>
+  prepared((db, vaultId, after, before, nameStart) =>
+    narrow(
+      withProperties(shownEntries(db, vaultId)).where('pathKey', '>', after).where('pathKey', '<', before),
+      nameStart,
+    ),
+  );
+const READ_BELOW = {
+  infinity: readBetween((query) => query),
+  1: readBetween((query, nameStart) =>
+    query.where(sql`substr(${sql.ref('pathKey')}, cast(${nameStart} as integer))`, 'not like', '%/%'),
+  ),
+};
 
 const readListing = async ({ server: { db }, vault }, path, depth) => {
-  const [entry] = path
-    ? await withProperties(shownAt(db, vault.id, path))
-    : [{ ...topOf(vault), properties: JSON.stringify(await readProperties(db, vault.id)) }];
+  const entry = path
+    ? await readEntry(db, vault.id, path)
+    : { ...topOf(vault), properties: JSON.stringify(await readProperties(db, vault.id)) };
   if (!entry) throw notFound('file or folder');
   if (entry.kind !== 'folder' || depth === '0') return [entry];
-  const below = inside(shownEntries(db, vault.id), path);
-  // SQL counts characters from 1, and a slash follows the folder's path.
-  const rest = sql`substr(${sql.ref('pathKey')}, ${sql.lit(path ? [...entry.pathKey].length + 2 : 1)})`;
-  return [entry].concat(await withProperties(depth === '1' ? below.where(rest, 'not like', '%/%') : below));
+  // What a folder holds is one range of keys, as `0` is the character after `/`. SQL counts characters from 1.
+  const [after, before] = path ? [`${entry.pathKey}/`, `${entry.pathKey}0`] : ['', AFTER_EVERY_KEY];
+  return [entry].concat(await READ_BELOW[depth](db, vault.id, after, before, [...after].length + 1));
 };
 
 const nameOnly = (key) => {
@@ -74,7 +92,7 @@ export const propfind = async (request, reply, path) => {
   const answerFor = readQuestion(root, context);
   const asksForLocks = !childAt(root, 'prop') || childAt(root, 'prop', 'lockdiscovery');
   if (asksForLocks) context.locks = await readLocks(app.db, vault.id, context.now);
-  const runs = inChunks(await readListing(request, path, depth));
+  const runs = inChunks(await readListing(request, path, depth), ENTRIES_PER_TURN);
 
   const write = (entries) =>
     entries

@@ -5,7 +5,7 @@ import { foldName, isInside, isNotePath } from '../../../core/paths.js';
 import { purge } from '../../documents/trash.js';
 import { notFound, tooLarge } from '../../errors.js';
 import { pathIn } from '../addresses.js';
-import { setAside } from '../asides.js';
+import { endAside, mayBeBackup, setAside } from '../asides.js';
 import { preconditionFailed, tokensOf } from '../conditions.js';
 import { readProperties, writeProperties } from '../properties.js';
 
@@ -47,11 +47,16 @@ const moveOne = async (app, view, source, to) => {
   const { draft } = view;
   const occupant = await draft.byPath(to);
   const keepsKind = source.kind === 'folder' || (source.kind === 'note') === isNotePath(to);
-  if (occupant === source || (keepsKind && !occupant)) return void (await draft.move(source, to));
+  if (occupant === source || (keepsKind && !occupant)) {
+    if (source.kind === 'note') {
+      await (mayBeBackup(source.path, to) ? setAside(app, draft, source, source) : endAside(draft.trx, source.id));
+    }
+    return void (await draft.move(source, to));
+  }
 
   // A note that is renamed twice, by way of a name that no note can have, stays the same note.
-  const original = !occupant && (await view.noteBehind(source));
-  if (original) await draft.move(original, to);
+  const original = await view.noteBehind(source);
+  if (original && isNotePath(to) && (occupant ?? original) === original) await draft.move(original, to);
   const moved = await copyOne(view, source, to, await draft.bytesOf(source));
   await draft.patch(moved, { updatedAt: source.updatedAt });
   if (source.kind === 'note' && moved.kind === 'file') return void (await setAside(app, draft, source, moved));

@@ -4,10 +4,13 @@ import { foldName, isClutter, isNotePath } from '../../../core/paths.js';
 import { fileContent, noteContent } from '../../documents/content.js';
 import { purge } from '../../documents/trash.js';
 import { notFound, tooLarge } from '../../errors.js';
+import { endAside, formerPathOf } from '../asides.js';
 import { readBody } from '../body.js';
 import { checkConditions, tokensOf } from '../conditions.js';
 import { clientTime } from '../properties.js';
-import { openView, shownAt } from '../view.js';
+import { entryReader, openView } from '../view.js';
+
+const readKind = entryReader((query) => query.select('kind'));
 
 const exists = (path) => new VaultError(405, 'path_taken', `"${path || '/'}" is a folder, or exists already.`);
 
@@ -50,7 +53,7 @@ export const mkcol = async (request, reply, path) => {
   const { server: app, vault } = request;
   await readBody(request, 0, () => new VaultError(415, 'invalid_request', 'MKCOL takes no body.'));
   // Some clients ask before every upload, and need not wait for a commit to hear that the folder is there.
-  if (!path || (await shownAt(app.db, vault.id, path).executeTakeFirst())) throw exists(path);
+  if (!path || (await readKind(app.db, vault.id, path))) throw exists(path);
   await app.davBatch(request, path, async (view) => {
     if (await view.find(path)) throw exists(path);
     await checkConditions(request, path, view);
@@ -61,14 +64,28 @@ export const mkcol = async (request, reply, path) => {
   return reply.status(201).send();
 };
 
+/** Deleting a note's backup ends a save: the text that took the note's place becomes its next version. */
+const finishSave = async ({ draft, find }, backup) => {
+  const path = backup.kind === 'note' && (await formerPathOf(draft, backup));
+  const saved = path && (await find(path));
+  // A note with a history of its own keeps its identity. A save leaves at most an empty version and the real one.
+  if (saved?.kind !== 'note' || saved === backup || saved.source !== 'webdav' || saved.versionNumber > 2)
+    return undefined;
+  await draft.update(backup, noteContent(await draft.bytesOf(saved)), { updatedAt: saved.updatedAt });
+  await draft.remove(saved);
+  await endAside(draft.trx, backup.id);
+  return draft.move(backup, saved.path);
+};
+
 export const remove = async (request, reply, path) => {
   if (!path) throw new VaultError(403, 'forbidden', 'A vault can only be deleted in the app.');
-  const removed = await writeAlone(request, path, async ({ draft, find, locks }) => {
+  const removed = await writeAlone(request, path, async (view) => {
+    const { draft, find, locks } = view;
     const entry = await find(path);
     if (!entry) throw notFound('file or folder');
     locks.require(tokensOf(request), entry.pathKey, { structural: true });
     await locks.release(entry.pathKey);
-    return draft.remove(entry);
+    return (await finishSave(view, entry)) ?? draft.remove(entry);
   });
   // Editors make and delete such files on every save, which would bury the notes in the trash.
   if (removed.kind === 'file' && isClutter(path)) await purge(request.server.db, request.vault.id, [removed.id]);
