@@ -1,12 +1,15 @@
+import { prepared } from './database/prepared.js';
 import { notFound } from './errors.js';
 import { VaultError } from '../core/errors.js';
 
 const ROLES = ['view', 'edit', 'own'];
 const SOCKET_PROTOCOL = /\bbearer\.([\w-]+)/;
 
+const vaultById = prepared((db, id) => db.selectFrom('vaults').selectAll().where('id', '=', id));
+
 /** The live vault with this id, if the user owns it. Someone else's looks the same as one that does not exist. */
 export const ownedVault = async (db, userId, vaultId) => {
-  const vault = await db.selectFrom('vaults').selectAll().where('id', '=', vaultId).executeTakeFirst();
+  const [vault] = await vaultById(db, vaultId);
   if (vault?.ownerId !== userId || vault.deletedAt) throw notFound('vault');
   return vault;
 };

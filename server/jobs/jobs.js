@@ -16,6 +16,7 @@ export const createJobs = (app) => {
   let timers = [];
   let polling = Promise.resolve();
   let wakeUp;
+  let finished = 0;
 
   const report = (error) => app.log.error(error.stack);
   const row = (query, { kind, key }) => query.where('kind', '=', kind).where('key', '=', key);
@@ -56,6 +57,7 @@ export const createJobs = (app) => {
           .catch(report)
           .finally(() => {
             running.delete(work);
+            finished += 1;
             wake();
           });
         running.set(work, job);
@@ -129,7 +131,11 @@ export const createJobs = (app) => {
 
     /** Runs jobs until none is due. */
     async drain() {
-      for (await poll(); running.size > 0; await poll()) await Promise.race(running.keys());
+      for (let seen; seen !== finished;) {
+        seen = finished;
+        await poll();
+        if (running.size > 0) await Promise.race(running.keys());
+      }
     },
 
     async start() {
