@@ -3,10 +3,11 @@ import { homedir } from 'node:os';
 import { dirname, join } from 'node:path';
 
 import { usageError } from './output.js';
+import { request } from './request.js';
 import { isSafeUrl } from '../core/addresses.js';
 import { VaultError } from '../core/errors.js';
 import { foldName } from '../core/paths.js';
-import { createClient, unreachable } from '../sdk/client.js';
+import { createClient } from '../sdk/client.js';
 
 const LOCAL_SERVER = 'http://127.0.0.1:4321';
 const LOGIN_FILE = join(process.env.XDG_CONFIG_HOME || join(homedir(), '.config'), 'markdown-vault', 'login.json');
@@ -27,14 +28,7 @@ export const serverUrl = (given = process.env.MDVAULT_URL || savedLogin()?.url |
   return new URL(url).href.replace(/(\/app)?\/*$/, '');
 };
 
-/** Can stream an upload, and says why a server cannot be reached. A redirect could carry a password to another host. */
-const send = (address, init) =>
-  fetch(address, { ...init, duplex: 'half', redirect: 'error' }).catch((error) => {
-    const cause = error.cause?.message || error.cause?.code;
-    throw cause ? unreachable(`${new URL(address).origin} cannot be reached: ${cause}`) : error;
-  });
-
-export const clientFor = (url, token) => createClient({ url, token, fetch: send });
+export const clientFor = (url, token) => createClient({ url, token, fetch: request });
 
 /** A client for the server in use. The saved token goes only to the server that it was saved for. */
 export const connect = () => {

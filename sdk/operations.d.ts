@@ -106,6 +106,32 @@ export type Vault = {
 };
 
 export interface Operations {
+  /** `POST /connectors/browse`. Sign in to a drive and list the folders in one of its folders. Nothing is stored. */
+  browseDrive(
+    input: {
+      /** driveA is WebDAV, driveB is S3, driveC is SFTP. */
+      provider: 'driveA' | 'driveB' | 'driveC';
+      /** driveA takes url, username, password. driveB takes endpoint, bucket, accessKeyId, secretAccessKey, region. driveC takes host, username, port, password, privateKey, passphrase. */
+      credentials: {
+        url?: string;
+        username?: string;
+        password?: string;
+        endpoint?: string;
+        bucket?: string;
+        accessKeyId?: string;
+        secretAccessKey?: string;
+        region?: string;
+        host?: string;
+        port?: number;
+        privateKey?: string;
+        passphrase?: string;
+      };
+      folder?: string;
+      hostKey?: string | null;
+    },
+    options?: CallOptions,
+  ): Promise<{ folder: string; folders: { id: string; name: string }[]; hostKey: string | null }>;
+
   /** `PUT /account/password`. Change the password, which signs the other devices out. */
   changePassword(input: { newPassword: string; password?: string }, options?: CallOptions): Promise<User>;
 
@@ -117,6 +143,47 @@ export interface Operations {
     input: { label: string },
     options?: CallOptions,
   ): Promise<{ id: string; label: string; createdAt: string; lastUsedAt: string | null; secret: string }>;
+
+  /** `POST /connectors`. Connect a vault to a folder of a drive, and start the first sync. */
+  createConnector(
+    input: {
+      vaultId: string;
+      /** driveA is WebDAV, driveB is S3, driveC is SFTP. */
+      provider: 'driveA' | 'driveB' | 'driveC';
+      /** driveA takes url, username, password. driveB takes endpoint, bucket, accessKeyId, secretAccessKey, region. driveC takes host, username, port, password, privateKey, passphrase. */
+      credentials: {
+        url?: string;
+        username?: string;
+        password?: string;
+        endpoint?: string;
+        bucket?: string;
+        accessKeyId?: string;
+        secretAccessKey?: string;
+        region?: string;
+        host?: string;
+        port?: number;
+        privateKey?: string;
+        passphrase?: string;
+      };
+      remoteFolderId?: string;
+      hostKey?: string | null;
+    },
+    options?: CallOptions,
+  ): Promise<{
+    id: string;
+    vaultId: string;
+    /** driveA is WebDAV, driveB is S3, driveC is SFTP. */
+    provider: 'driveA' | 'driveB' | 'driveC';
+    address: string;
+    remoteFolderId: string;
+    hostKey: string | null;
+    status: 'idle' | 'syncing' | 'error' | 'disconnected';
+    lastSyncAt: string | null;
+    lastError: string | null;
+    /** Notes whose files went missing, and that wait for an answer. */
+    pendingDeletions: number;
+    createdAt: string;
+  }>;
 
   /** `POST /vaults/:id/documents`. */
   createDocument(
@@ -178,6 +245,9 @@ export interface Operations {
 
   /** `DELETE /account`. Delete the account and all that it holds. This cannot be undone. */
   deleteAccount(input?: { password?: string }, options?: CallOptions): Promise<void>;
+
+  /** `DELETE /connectors/:id`. Disconnect a drive and erase its credentials. The notes and the files stay. */
+  deleteConnector(input: { id: string }, options?: CallOptions): Promise<void>;
 
   /** `DELETE /documents/:id`. Move a document to the trash. */
   deleteDocument(
@@ -265,6 +335,26 @@ export interface Operations {
     }[];
     more: boolean;
     quota: { limit: number; used: number; remaining: number; resetsAt: string };
+  }>;
+
+  /** `GET /connectors/:id`. */
+  getConnector(
+    input: { id: string },
+    options?: CallOptions,
+  ): Promise<{
+    id: string;
+    vaultId: string;
+    /** driveA is WebDAV, driveB is S3, driveC is SFTP. */
+    provider: 'driveA' | 'driveB' | 'driveC';
+    address: string;
+    remoteFolderId: string;
+    hostKey: string | null;
+    status: 'idle' | 'syncing' | 'error' | 'disconnected';
+    lastSyncAt: string | null;
+    lastError: string | null;
+    /** Notes whose files went missing, and that wait for an answer. */
+    pendingDeletions: number;
+    createdAt: string;
   }>;
 
   /** `GET /documents/:id`. */
@@ -403,6 +493,28 @@ export interface Operations {
     input: { id: string },
     options?: CallOptions,
   ): Promise<{ docId: string; userId: string; role: 'edit' | 'view'; email: string; displayName: string }[]>;
+
+  /** `GET /connectors`. */
+  listConnectors(
+    input?: Record<string, unknown>,
+    options?: CallOptions,
+  ): Promise<
+    {
+      id: string;
+      vaultId: string;
+      /** driveA is WebDAV, driveB is S3, driveC is SFTP. */
+      provider: 'driveA' | 'driveB' | 'driveC';
+      address: string;
+      remoteFolderId: string;
+      hostKey: string | null;
+      status: 'idle' | 'syncing' | 'error' | 'disconnected';
+      lastSyncAt: string | null;
+      lastError: string | null;
+      /** Notes whose files went missing, and that wait for an answer. */
+      pendingDeletions: number;
+      createdAt: string;
+    }[]
+  >;
 
   /** `GET /vaults/:id/documents`. List documents in path order, without bodies. For the next page, pass the last path as `after`. */
   listDocuments(
@@ -552,6 +664,7 @@ export interface Operations {
         within?: string;
         since?: number;
         isCopy?: boolean;
+        updatedAt?: string;
       }[];
       cursor?: string;
       have?: number;
@@ -679,11 +792,68 @@ export interface Operations {
     options?: CallOptions,
   ): Promise<{ accessToken: string; refreshToken: string; user: User }>;
 
+  /** `POST /connectors/:id/sync`. Start a sync now. `deletions` answers for the pending ones: confirm them, or keep the notes and copy them back. */
+  syncConnector(
+    input: { id: string; deletions?: 'confirm' | 'keep' },
+    options?: CallOptions,
+  ): Promise<{
+    id: string;
+    vaultId: string;
+    /** driveA is WebDAV, driveB is S3, driveC is SFTP. */
+    provider: 'driveA' | 'driveB' | 'driveC';
+    address: string;
+    remoteFolderId: string;
+    hostKey: string | null;
+    status: 'idle' | 'syncing' | 'error' | 'disconnected';
+    lastSyncAt: string | null;
+    lastError: string | null;
+    /** Notes whose files went missing, and that wait for an answer. */
+    pendingDeletions: number;
+    createdAt: string;
+  }>;
+
   /** `PATCH /account`. */
   updateAccount(
     input?: { handle?: string; displayName?: string; bio?: string | null; timeZone?: string },
     options?: CallOptions,
   ): Promise<User>;
+
+  /** `PATCH /connectors/:id`. Replace the credentials, and sync. */
+  updateConnector(
+    input: {
+      id: string;
+      /** driveA takes url, username, password. driveB takes endpoint, bucket, accessKeyId, secretAccessKey, region. driveC takes host, username, port, password, privateKey, passphrase. */
+      credentials: {
+        url?: string;
+        username?: string;
+        password?: string;
+        endpoint?: string;
+        bucket?: string;
+        accessKeyId?: string;
+        secretAccessKey?: string;
+        region?: string;
+        host?: string;
+        port?: number;
+        privateKey?: string;
+        passphrase?: string;
+      };
+    },
+    options?: CallOptions,
+  ): Promise<{
+    id: string;
+    vaultId: string;
+    /** driveA is WebDAV, driveB is S3, driveC is SFTP. */
+    provider: 'driveA' | 'driveB' | 'driveC';
+    address: string;
+    remoteFolderId: string;
+    hostKey: string | null;
+    status: 'idle' | 'syncing' | 'error' | 'disconnected';
+    lastSyncAt: string | null;
+    lastError: string | null;
+    /** Notes whose files went missing, and that wait for an answer. */
+    pendingDeletions: number;
+    createdAt: string;
+  }>;
 
   /** `PUT /documents/:id`. */
   updateDocument(

@@ -1,6 +1,7 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 
 import { VaultError } from '../../core/errors.js';
+import { prepared } from '../database/prepared.js';
 
 const MINUTE = 60_000;
 const LIFETIME_MS = { access: 15 * MINUTE, session: 365 * 24 * 60 * MINUTE };
@@ -9,6 +10,16 @@ const LAST_USE_PRECISION_MS = MINUTE;
 
 // Secrets are 256 random bits, so a fast hash protects them as well as a slow one would.
 const hashOf = (secret) => hash('sha256', secret);
+
+const holderOf = prepared((db, secretHash) =>
+  db
+    .selectFrom('credentials')
+    .innerJoin('users', 'users.id', 'credentials.userId')
+    .selectAll('users')
+    .select(['credentials.id as credentialId', 'kind', 'sessionId', 'expiresAt', 'lastUsedAt'])
+    .where('hash', '=', secretHash)
+    .where('users.deletedAt', 'is', null),
+);
 
 /** Sessions (the refresh token), access tokens, API tokens and app passwords: stored hashed, and revoked by deletion. */
 export const createCredentials = (app) => {
@@ -33,16 +44,7 @@ export const createCredentials = (app) => {
 
     /** Who holds this secret, and the actor that their writes are made as. Throws 401 unless it is one of `kinds`. */
     async verify(secret, kinds) {
-      const found =
-        secret &&
-        (await db
-          .selectFrom('credentials')
-          .innerJoin('users', 'users.id', 'credentials.userId')
-          .selectAll('users')
-          .select(['credentials.id as credentialId', 'kind', 'sessionId', 'expiresAt', 'lastUsedAt'])
-          .where('hash', '=', hashOf(secret))
-          .where('users.deletedAt', 'is', null)
-          .executeTakeFirst());
+      const [found] = secret ? await holderOf(db, hashOf(secret)) : [];
       if (!kinds.includes(found?.kind) || (found.expiresAt && found.expiresAt <= app.timestamp())) {
         throw new VaultError(401, 'unauthorized', 'The token is missing, expired or revoked. Sign in again.');
       }
