@@ -70,8 +70,13 @@ test('a first download shows its progress, and carries on after an interruption'
   const { account, vault } = await seedVault(stage.server);
   await account.ok('POST', `/vaults/${vault.id}/import`, zipOf(manyNotes(100, ' word'.repeat(20_000))));
   const device = await stage.device();
-  let holding = true;
-  await device.context.route(/changes\?.*cursor=./, (route) => holding || route.continue());
+  // Until the next load, every page of the feed but the first is lost on its way.
+  await device.page.evaluate(() => {
+    const { fetch } = window;
+    let pages = 0;
+    window.fetch = (url, ...rest) =>
+      url.includes('/changes') && (pages += 1) > 1 ? new Promise(() => {}) : fetch(url, ...rest);
+  });
 
   await device.signIn(account.email, PASSWORD);
   await device.row('Notes').click();
@@ -79,7 +84,6 @@ test('a first download shows its progress, and carries on after an interruption'
   await device.heading('Recent').waitFor();
   await device.assertAccessible();
 
-  holding = false;
   await device.page.reload();
   await device.button('Many, 100 notes').waitFor();
   await device.page.getByRole('progressbar').waitFor({ state: 'hidden' });

@@ -6,7 +6,7 @@ import { manyNotes, PASSWORD, seedVault, setStage, textsOf, zipOf } from './supp
 import { append, openOffline } from './support/offline.js';
 import { PLANS } from '../core/limits.js';
 
-const stage = setStage({ MDVAULT_EMBED_DELAY_MS: '86400000' });
+const stage = setStage();
 
 test('when the session is revoked, a queued edit waits for the next sign-in', async () => {
   const { account, device, serverHolds } = await openOffline(stage, { 'Plan.md': 'Sow' });
@@ -55,10 +55,11 @@ test('words typed in the last second before a session is revoked are kept', asyn
   await serverHolds({ 'Plan.md': 'Sow peas' });
 });
 
-test('a refused change shows its cause, and goes through when retried after an upgrade', async () => {
-  const { account, device, onServer, vault } = await openOffline(stage, { 'Plan.md': 'Sow' });
+test('a refused change shows its cause, and goes through when retried once there is room', async () => {
+  const { account, device, documents, onServer, vault } = await openOffline(stage, { 'Plan.md': 'Sow' });
   await device.field('Find a note').fill('Late');
   await device.row('Create “Late”').click();
+  await device.field('Note text').waitFor();
   await device.button('Back').click();
   await account.ok('POST', `/vaults/${vault.id}/import`, zipOf(manyNotes(PLANS.free.documents - 1)));
 
@@ -70,8 +71,9 @@ test('a refused change shows its cause, and goes through when retried after an u
     .waitFor();
   await device.assertAccessible();
 
-  await account.ok('PUT', '/account/plan', { plan: 'pro' });
   await device.row('Late').click();
+  const { etag, id } = documents['Plan.md'];
+  await account.ok('DELETE', `/documents/${id}`, undefined, { 'if-match': etag });
   await device.choose('Try again');
   await device.text('Everything is synced').waitFor();
   assert.ok('Late.md' in (await onServer()));

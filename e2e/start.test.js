@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { eventually, PASSWORD, seedVault, setStage } from './support/index.js';
+import { createInvite } from '../server/accounts/admission.js';
+
+const HOUR_MS = 60 * 60_000;
 
 const stage = setStage();
 
@@ -136,8 +139,8 @@ test('signing out in one tab signs the others out', async () => {
   const { account } = await seedVault(stage.server);
   const device = await stage.device({ account, path: 'settings' });
   const other = await device.context.newPage();
-  await other.goto(`${stage.server.url}/app/`);
-  await other.getByText('My vaults').waitFor();
+  await other.goto(`${stage.server.url}/app/settings`);
+  await other.getByRole('heading', { name: 'Settings' }).waitFor();
 
   await device.page.bringToFront();
   await device.button('Sign out').click();
@@ -146,7 +149,7 @@ test('signing out in one tab signs the others out', async () => {
 });
 
 describe('on a server that asks for an invite code', () => {
-  const guarded = setStage({ MDVAULT_INVITE_CODE: 'let-me-in-please', MDVAULT_SIGNUP: 'invite' });
+  const guarded = setStage({ MDVAULT_SIGNUP: 'invite' });
 
   test('signing up asks for it, and shows a wrong one beside its field', async () => {
     const device = await guarded.device();
@@ -156,7 +159,9 @@ describe('on a server that asks for an invite code', () => {
     await device.field('Invite code').fill('a guess');
     await device.button('Create account').click();
     await device.field('Invite code').and(device.page.locator('[aria-invalid=true]')).waitFor();
-    await device.field('Invite code').fill('let-me-in-please');
+    const { app } = guarded.server;
+    const { code } = await createInvite(app.db, app.timestamp(HOUR_MS));
+    await device.field('Invite code').fill(code);
     await device.button('Create account').click();
     await device.text('Create your first vault').waitFor();
   });

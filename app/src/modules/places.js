@@ -3,22 +3,20 @@ const SERVER_PAGE = /^(https?:\/\/[^?#]+?)\/(?:shared\/([\w-]+)|@([\w-]+))\/?(?:
 
 /** Routes that only make sense while whoever opened them is still waiting. */
 const PASSING_ROUTES = new Set(['Confirm', 'Import', 'Menu', 'Move', 'Prompt', 'Share', 'Upgrade']);
+const ONE_OFF_PARAMS = ['focus', 'initial', 'params', 'passage', 'path', 'pop', 'screen'];
 
 const rooted = (path) => path.replace(/^\/*/, '/');
 
-const settledRoute = ({
+const settledRoute = ({ name, params = {}, state }, skipped = ONE_OFF_PARAMS) => ({
   name,
-  params: { focus: _focus, passage: _passage, screen: _screen, params: _params, ...params } = {},
-  state,
-}) => ({
-  name,
-  params,
-  state: state && { index: state.index, routes: state.routes.map(settledRoute) },
+  params: Object.fromEntries(Object.entries(params).filter(([key]) => !skipped.includes(key))),
+  // A tab gets its vault from the route above it.
+  state: state && { index: state.index, routes: state.routes.map((tab) => settledRoute(tab, [...skipped, 'vaultId'])) },
 });
 
 /** A navigation state without its sheets and one-off parameters: what a reload or a relaunch comes back to. */
 export const settledPlace = ({ routes }) => {
-  const kept = routes.filter(({ name }) => !PASSING_ROUTES.has(name)).map(settledRoute);
+  const kept = routes.filter(({ name }) => !PASSING_ROUTES.has(name)).map((route) => settledRoute(route));
 
   return { index: kept.length - 1, routes: kept };
 };

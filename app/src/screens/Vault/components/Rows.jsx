@@ -32,8 +32,9 @@ const RENDER = {
       {title}
     </Heading>
   ),
-  note: ({ entry }, on) => (
+  note: ({ entry, first }, on) => (
     <Row
+      accent={first}
       caption={folderOf(entry.path)}
       icon={GLYPHS.note}
       meta={formatDate(entry.updatedAt)}
@@ -43,9 +44,9 @@ const RENDER = {
       title={entry.title}
     />
   ),
-  search: ({ query }, on) => (
+  search: ({ first, query }, on) => (
     <Row
-      accent
+      accent={first}
       caption={WORDS.notes.searchTextCaption}
       icon={GLYPHS.search}
       onPress={() => on.search(query)}

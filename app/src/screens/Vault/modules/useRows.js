@@ -10,12 +10,14 @@ const MATCHES = 50;
 const noteRows = (notes) => notes.map((entry) => ({ entry, key: `note ${entry.id}`, type: 'note' }));
 const heading = (title, extra) => ({ key: `heading ${title}`, title, type: 'heading', ...extra });
 
+/** The row marked `first` is the one that Enter opens. */
 const matchRows = (catalog, query) => {
   const named = catalog.resolve(query);
+  const [best, ...others] = noteRows(catalog.find(query, MATCHES));
 
   return [
-    { key: 'search', query, type: 'search' },
-    ...noteRows(catalog.find(query, MATCHES)),
+    { first: !best, key: 'search', query, type: 'search' },
+    ...(best ? [{ ...best, first: true }, ...others] : []),
     ...(named ? [] : [{ key: 'create', query, type: 'create' }]),
   ];
 };
