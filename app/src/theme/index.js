@@ -1,3 +1,4 @@
 export * from './fonts';
-export * from './themes';
 export * from './people';
+export * from './textSize';
+export * from './themes';

@@ -3,8 +3,11 @@ import PropTypes from 'prop-types';
 
 import { style } from './Row.style';
 import { GLYPHS } from '../../modules';
+import { hasLargeText } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+
+const META_FONT_SCALE = 1.3;
 
 /**
  * A list row: round icon, title, caption, and `meta` (a date) on the right. With `tile` it is a settings row,
@@ -27,6 +30,7 @@ export const Row = ({
   ...others
 }) => {
   const Body = onPress ? Pressable : View;
+  const lines = hasLargeText() ? 2 : 1;
   const lemon = accent || tile;
 
   return (
@@ -39,17 +43,22 @@ export const Row = ({
         )}
         <View flex>
           <View row style={style.line}>
-            <Text bold={!tile} color={danger ? 'error' : 'content'} lines={tile ? undefined : 1} style={style.title}>
+            <Text
+              bold={!tile}
+              color={danger ? 'error' : 'content'}
+              lines={tile ? undefined : lines}
+              style={style.title}
+            >
               {title}
             </Text>
             {Boolean(meta) && (
-              <Text color="muted" size="tiny">
+              <Text color="muted" maxFontSizeMultiplier={META_FONT_SCALE} size="tiny">
                 {meta}
               </Text>
             )}
           </View>
           {Boolean(caption) && (
-            <Text color="muted" lines={tile ? undefined : 1} size="caption">
+            <Text color="muted" lines={tile ? undefined : lines} size="caption">
               {caption}
             </Text>
           )}

@@ -21,6 +21,11 @@ export const Sheet = ({ children, footer, scroll = true, title }) => {
 
   const handleClose = () => navigation.goBack();
   const dialog = useDialogFocus(handleClose);
+  const heading = (
+    <Heading level={1} lines={3}>
+      {title}
+    </Heading>
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={style.veil}>
@@ -35,21 +40,20 @@ export const Sheet = ({ children, footer, scroll = true, title }) => {
           style={[style.sheet, wide ? style.dialog : { paddingBottom: bottom }, !scroll && style.tall, rise]}
         >
           <IconButton icon={GLYPHS.collapse} label={WORDS.close} onPress={handleClose} style={style.close} />
-          <View style={style.gutter}>
-            <Heading level={1} lines={3}>
-              {title}
-            </Heading>
-          </View>
           {scroll ? (
             <ScrollView
               contentContainerStyle={style.content}
               keyboardShouldPersistTaps="handled"
               style={style.scroller}
             >
-              {children}
+              {heading}
+              <View gap>{children}</View>
             </ScrollView>
           ) : (
-            <View flex>{children}</View>
+            <View flex>
+              <View style={style.gutter}>{heading}</View>
+              {children}
+            </View>
           )}
           {footer && <View style={style.footer}>{footer}</View>}
         </Animated.View>

@@ -24,6 +24,6 @@ export const style = StyleSheet.create({
   close: { alignSelf: 'center' },
   gutter: { paddingHorizontal: '$viewOffset' },
   scroller: { flexGrow: 0 },
-  content: { gap: '$spaceM', paddingBottom: '$spaceM', paddingHorizontal: '$viewOffset' },
+  content: { paddingBottom: '$spaceM', paddingHorizontal: '$viewOffset' },
   footer: { gap: '$spaceS', padding: '$viewOffset', paddingTop: '$spaceS' },
 });

@@ -7,8 +7,7 @@ export const style = StyleSheet.create({
   shrink: { flexShrink: 1 },
   offer: { marginTop: '$spaceM' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
-  cell: { padding: '$spaceXS', width: '50%' },
-  narrowCell: { width: '33.33%' },
+  cell: { padding: '$spaceXS' },
   vault: { flexGrow: 1 },
   add: {
     alignItems: 'center',

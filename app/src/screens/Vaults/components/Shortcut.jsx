@@ -2,6 +2,7 @@ import { View } from '@satoshi-ltd/nano-design';
 import PropTypes from 'prop-types';
 
 import { Card, Icon, Text } from '../../../components';
+import { hasLargeText } from '../../../theme';
 import { style } from '../Vaults.style';
 
 export const Shortcut = ({ accent = false, caption, icon, onPress, title }) => {
@@ -15,7 +16,7 @@ export const Shortcut = ({ accent = false, caption, icon, onPress, title }) => {
           {title}
         </Text>
       </View>
-      <Text color={color} lines={2} size="caption">
+      <Text color={color} lines={hasLargeText() ? 4 : 2} size="caption">
         {caption}
       </Text>
     </Card>

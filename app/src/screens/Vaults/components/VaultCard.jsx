@@ -1,8 +1,8 @@
 import { View } from '@satoshi-ltd/nano-design';
 import PropTypes from 'prop-types';
 
+import { Cell } from './Cell';
 import { Card, Icon, IconButton, Text } from '../../../components';
-import { useWide } from '../../../contexts';
 import { GLYPHS, syncStateOf, WORDS } from '../../../modules';
 import { style } from '../Vaults.style';
 
@@ -10,7 +10,7 @@ export const VaultCard = ({ onMenu, onOpen, vault }) => {
   const state = syncStateOf(vault);
 
   return (
-    <View style={[style.cell, useWide() && style.narrowCell]}>
+    <Cell>
       <Card onLongPress={onMenu} onPress={onOpen} style={style.vault}>
         <Icon name={GLYPHS.vault} size="title" />
         <View flex>
@@ -35,7 +35,7 @@ export const VaultCard = ({ onMenu, onOpen, vault }) => {
         style={style.menu}
         variant="muted"
       />
-    </View>
+    </Cell>
   );
 };
 
