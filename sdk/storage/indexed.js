@@ -9,6 +9,9 @@ export const createIndexedStorage = (idb, name = 'markdown-vault') => {
     read: (keys) => idb.getMany(keys, store),
     write: (pairs) => idb.setMany(pairs, store),
     remove: (keys) => idb.delMany(keys, store),
-    keys: async (prefix = '') => (await idb.keys(store)).filter((key) => key.startsWith(prefix)),
+    keys: (prefix = '') =>
+      store('readonly', (values) =>
+        idb.promisifyRequest(values.getAllKeys(globalThis.IDBKeyRange.bound(prefix, `${prefix}\uffff`))),
+      ),
   };
 };
