@@ -1,3 +1,5 @@
+import * as Y from 'yjs';
+
 import { allowEmbeds, embedsTypedByOwner } from './embeds.js';
 import { compact, liveHeads, lockHead, setHead, updatesOf } from './log.js';
 import { orRefusal } from './members.js';
@@ -11,6 +13,13 @@ const JOB = 'write-live-body';
 const DELAY_MS = 500;
 /** All typists count as one device, or each change of speaker would leave a version. */
 const LIVE_DEVICE = 'live';
+/** No one can undo someone else's edit, so the text is versioned before this many characters leave it at once. */
+const VERSIONED_DELETION = 100;
+
+const deletedBy = (rows) =>
+  rows
+    .flatMap(({ update }) => [...Y.decodeUpdate(update).ds.clients.values()].flat())
+    .reduce((sum, { len }) => sum + len, 0);
 
 /** Queues the write of a note's body, in the transaction that leaves it behind the log. */
 export const queueBody = (app, trx, { docId, ownerId }) =>
@@ -23,9 +32,8 @@ export const followBodies = (app, rooms) => {
   const unsettledHead = (docId) => unsettled().where('docId', '=', docId).executeTakeFirst();
 
   /** Whoever typed last, while they may still edit. */
-  const authorOf = async ({ docId, ownerId }) => {
-    const typed = updatesOf(db, docId).select('authorId').where('kind', '=', 'typed');
-    const { authorId } = (await typed.clearOrderBy().orderBy('seq', 'desc').limit(1).executeTakeFirst()) ?? {};
+  const authorOf = async ({ docId, ownerId }, typed) => {
+    const authorId = typed.at(-1)?.authorId;
     return authorId && (await orRefusal(() => documentAccess(db, authorId, docId, 'edit'))).role ? authorId : ownerId;
   };
 
@@ -35,7 +43,10 @@ export const followBodies = (app, rooms) => {
     // As a file, since edits that merged past a note's limit are still kept.
     const [content] = await app.outlines.attach([fileContent(Buffer.from(text))]);
     const embeds = await embedsTypedByOwner(db, head, String((await readEntry(db, docId))?.bytes), text);
-    const actor = { userId: await authorOf(head), source: 'app', deviceId: LIVE_DEVICE };
+    const later = updatesOf(db, docId).select(['authorId', 'update']).where('seq', '>', head.bodySeq);
+    const typed = await later.where('kind', '=', 'typed').execute();
+    const keepOld = deletedBy(typed) >= VERSIONED_DELETION;
+    const actor = { userId: await authorOf(head, typed), source: 'app', deviceId: LIVE_DEVICE };
 
     const write = async (draft) => {
       const { trx } = draft;
@@ -43,7 +54,7 @@ export const followBodies = (app, rooms) => {
       const outside = updatesOf(trx, docId).select('seq').where('seq', '>', seq).where('kind', '=', 'outside');
       // This text would undo a write that came after it was read.
       if (locked?.epoch !== epoch || locked.bodySeq >= seq || (await outside.executeTakeFirst())) return;
-      await draft.update(await draft.byId(docId), content);
+      await draft.update(await draft.byId(docId), content, { keepOld });
       await allowEmbeds(trx, docId, embeds);
       await setHead(trx, docId, { bodySeq: seq });
       await compact(trx, { docId, bodySeq: seq });

@@ -20,7 +20,7 @@ const share = (world, { id: docId, vaultId }, role) =>
   invite(world.server.app, actorOf(world), { docId, vaultId }, { email: world.guest.email, role });
 
 const withLine = ({ random }, text, line) => {
-  const lines = linesOf(text);
+  const lines = text.split(/(?<=\n)/);
   return lines.toSpliced(random.below(lines.length + 1), 0, line).join('');
 };
 

@@ -200,6 +200,23 @@ test('typing that is acknowledged while outside writes wait for the lock survive
   await ann.shows('typed one\n2\nthree\n');
 });
 
+test('typing leaves no versions, but a passage that someone deletes is kept in one', async () => {
+  const { ann, bob, owner, address, read } = await pairOn('');
+  const passage = 'Written in the last minute. '.repeat(5);
+  await ann.insert(0, `${passage}typo`);
+  await read();
+  await ann.remove(passage.length, 4);
+  await read();
+  await bob.shows(passage);
+  await bob.remove(0, passage.length);
+
+  const versions = await owner.ok('GET', `${address}/versions`);
+  assert.deepEqual(
+    versions.map(({ body }) => body),
+    [passage, ''],
+  );
+});
+
 test('a restored version reaches everyone, and the text that it displaces is versioned', async () => {
   const { ann, bob, owner, address } = await pairOn('first');
   await bob.insert(-1, ' second');
