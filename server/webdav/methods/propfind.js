@@ -33,7 +33,10 @@ const readEntry = entryReader(withProperties);
 const readBetween = (narrow) =>
   prepared((db, vaultId, after, before, nameStart) =>
     narrow(
-      withProperties(shownEntries(db, vaultId)).where('pathKey', '>', after).where('pathKey', '<', before),
+      withProperties(shownEntries(db, vaultId))
+        .where('pathKey', '>', after)
+        .where('pathKey', '<', before)
+        .orderBy('pathKey'),
       nameStart,
     ),
   );
