@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
 import { useCallback, useState } from 'react';
 
-import { OpenNote } from './components';
+import { Opening, OpenNote } from './components';
 import { readForEditing } from './modules/session';
-import { ErrorState, LoadingState, Screen } from '../../components';
+import { ErrorState, Screen } from '../../components';
 import { useApp, useLoad } from '../../contexts';
 import { WORDS } from '../../modules';
 
@@ -25,9 +25,11 @@ export const Editor = ({ navigation, route: { params } }) => {
 
   if (note) return <OpenNote key={openedId} note={note} onMove={handleMove} params={params} />;
 
+  if (!error) return <Opening />;
+
   return (
     <Screen>
-      {error ? <ErrorState error={error} onRetry={reload} title={WORDS.editor.cannotOpen} /> : <LoadingState />}
+      <ErrorState error={error} onRetry={reload} title={WORDS.editor.cannotOpen} />
     </Screen>
   );
 };

@@ -7,7 +7,7 @@ import { useApp, useReplica, useToast } from '../../../contexts';
 import { GLYPHS, messageOf, WORDS } from '../../../modules';
 
 /** The one thing about this note that most needs the user, if there is any. */
-export const Notice = ({ onRetry, state: { error, id, isDeleted, live }, vaultId }) => {
+export const Notice = ({ onRetry, state: { error, id, isDeleted, isRemoved, live }, vaultId }) => {
   const navigation = useNavigation();
   const { replica } = useApp();
   const { toastError } = useToast();
@@ -20,7 +20,7 @@ export const Notice = ({ onRetry, state: { error, id, isDeleted, live }, vaultId
 
   const notice = [
     failure && { icon: GLYPHS.alert, onPress: onRetry, text: notices.notSaved(messageOf(failure)) },
-    live?.status === 'removed' && { icon: GLYPHS.viewOnly, text: notices.removed },
+    isRemoved && { icon: GLYPHS.viewOnly, text: notices.removed },
     refusal && { icon: GLYPHS.alert, onPress: () => navigation.push('Queue'), text: notices.refused(refusal.message) },
     isDeleted && {
       icon: GLYPHS.trash,

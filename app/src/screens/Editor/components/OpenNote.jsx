@@ -38,7 +38,7 @@ export const OpenNote = ({
   const entry = useReplica((replica) => replica.vault(vaultId).get(state.id)) ?? note;
 
   const isOwn = vaultId !== SHARED;
-  const readOnly = (state.live?.role ?? entry.role ?? note.role) === 'view' || state.live?.status === 'removed';
+  const readOnly = (state.live?.role ?? entry.role ?? note.role) === 'view' || Boolean(state.isRemoved);
   const preview = Boolean(wantsPreview);
   const isFinding = search !== undefined;
 

@@ -1,1 +1,2 @@
+export * from './Opening';
 export * from './OpenNote';

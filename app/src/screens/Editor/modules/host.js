@@ -25,7 +25,8 @@ export const createHost = ({ body, deliver, onEdit, onEvent, onSelect }) => {
     page = id;
     channel = createChannel({ leads: true, send: (message) => deliver({ ...message, page: id }) });
     const start = { bytes: byteLength(text.stored()), lineEnd: text.lineEnd(), text: text.shown().toString() };
-    channel.post({ peers: shownPeers(), start: { ...start, selection } });
+    channel.post({ start: { ...start, selection } });
+    if (peers.length > 0) channel.post({ peers: shownPeers() });
     waiting.forEach((send) => send());
     waiting = [];
   };

@@ -1,9 +1,13 @@
+import { SHARED } from 'markdown-vault/sdk';
+
 const RETRY_MS = 2000;
+/** A session that ends so is over, but a new one may follow: after a restore, or a new invitation. */
+const ENDINGS = ['removed', 'reset'];
 
 /**
  * Joins a note's live session once the note is shared, and leaves it when that ends. Until it is joined, and after,
- * `autosave` keeps the text. `here` gives the note's entry. `onChange` gets `{ live }`, the session's state, and
- * `{ people }`.
+ * `autosave` keeps the text. `here` gives the note's entry. `onChange` gets `{ live }`, the session's state,
+ * `{ people }`, and `{ isRemoved }` when the note's owner has stopped sharing it.
  */
 export const createLiveLink = ({ autosave, here, host, onChange, replica, vaultId }) => {
   let joined;
@@ -29,8 +33,8 @@ export const createLiveLink = ({ autosave, here, host, onChange, replica, vaultI
   const bind = (attempt, session) => {
     const handleState = () => {
       const live = session.getState();
-      if (live.status !== 'reset') return onChange({ live });
-      // The server has started the note's history again, and the next sync brings it.
+      if (!ENDINGS.includes(live.status)) return onChange({ isRemoved: false, live });
+      onChange({ isRemoved: live.status === 'removed' && vaultId === SHARED });
       tryLater();
       autosave.refresh();
     };

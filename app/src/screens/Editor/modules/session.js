@@ -22,7 +22,7 @@ export const readForEditing = async (replica, vaultId, noteId) => {
 
 /**
  * One open note: its text, its saving and, once it is shared, its live session. Nothing happens until `start`.
- * The state is `{ id, isDeleted, saving, error, live, people }` together with what the web view reports of itself.
+ * The state is `{ id, isDeleted, isRemoved, saving, error, live, people }` together with what the web view reports of itself.
  */
 export const createSession = ({ deliver, note, onEvent, replica, vaultId }) => {
   const vault = replica.vault(vaultId);
