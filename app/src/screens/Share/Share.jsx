@@ -1,0 +1,3 @@
+import { Sheet } from '../../components';
+
+export const Share = () => <Sheet title="Share" />;
