@@ -2,6 +2,7 @@ export * from './app';
 export * from './dialogs';
 export * from './notices';
 export * from './replica';
+export * from './useCopy';
 export * from './useLoad';
 export * from './useNoteActions';
 export * from './useSyncNews';

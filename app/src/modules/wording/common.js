@@ -22,6 +22,7 @@ export const common = {
   updateReady: 'A new version of the app is ready.',
 
   errors: {
+    notCopied: 'The clipboard could not be used. Try again.',
     notFetched: 'This part of the app could not be fetched. Check your connection and try again.',
     offline: 'The server cannot be reached. Check your connection and try again.',
     title: 'That did not work',

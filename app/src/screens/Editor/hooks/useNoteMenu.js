@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import { findHeadings } from 'markdown-vault/core';
 
-import { useDialogs, useNoteActions, useToast } from '../../../contexts';
+import { useCopy, useDialogs, useNoteActions, useToast } from '../../../contexts';
 import { GLYPHS, WORDS } from '../../../modules';
 
 const MOST_HEADINGS = 200;
@@ -11,7 +10,8 @@ const MOST_HEADINGS = 200;
 export const useNoteMenu = ({ entry, isOwn, onFind, session, vaultId }) => {
   const navigation = useNavigation();
   const { menu } = useDialogs();
-  const { toast, toastError } = useToast();
+  const { toastError } = useToast();
+  const copy = useCopy();
   const noteActions = useNoteActions(vaultId);
   const noteId = entry.id;
 
@@ -29,8 +29,6 @@ export const useNoteMenu = ({ entry, isOwn, onFind, session, vaultId }) => {
     rename: afterSaving(() => noteActions.rename(entry)),
     share: afterSaving(() => navigation.push('Share', { noteId, section: 'links', vaultId })),
   };
-
-  const copy = () => setStringAsync(session.host.text()).then(() => toast(WORDS.copied), toastError);
 
   const outline = () => {
     const headings = findHeadings(session.host.text()).slice(0, MOST_HEADINGS);
@@ -50,7 +48,7 @@ export const useNoteMenu = ({ entry, isOwn, onFind, session, vaultId }) => {
     const forAnyone = [
       { icon: GLYPHS.search, label: WORDS.editor.find, onPress: onFind },
       { icon: GLYPHS.outline, label: WORDS.editor.outline, onPress: outline },
-      { icon: GLYPHS.copy, label: WORDS.editor.copyText, onPress: copy },
+      { icon: GLYPHS.copy, label: WORDS.editor.copyText, onPress: () => copy(session.host.text()) },
     ];
     const forOwner = [
       { icon: GLYPHS.graph, label: WORDS.editor.graph, onPress: actions.graph },

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { serverAddressOf } from './serverAddress';
 import { useApp } from '../../../contexts';
+import { serverAddressOf } from '../../../modules';
 import { HostService, ServerService } from '../../../services';
 
 /**

@@ -1,4 +1,4 @@
-import { serverAddressOf } from '../modules/serverAddress';
+import { serverAddressOf } from '../serverAddress';
 
 test.each([
   ['notes.example.com', 'https://notes.example.com'],

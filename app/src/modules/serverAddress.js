@@ -1,4 +1,4 @@
-import { WORDS } from '../../../modules';
+import { WORDS } from './wording';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const HAS_SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
