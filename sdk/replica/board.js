@@ -97,7 +97,8 @@ export const createBoard = (context) => {
       const { root } = context.store;
       showQueue();
       const lastSyncAt = facts.lastSyncAt ?? root.lastSyncAt;
-      show('status', { ...facts, ...countsOf(board.queue), lastSyncAt, ready: Boolean(root.lastSyncAt) }, 'status');
+      const stored = { lastSyncAt, plan: root.plan, ready: Boolean(root.lastSyncAt) };
+      show('status', { ...facts, ...countsOf(board.queue), ...stored }, 'status');
       show('vaults', Object.values(root.vaults).map(vaultOf), 'vaults');
       show('shared', root.shared, 'vaults');
     },

@@ -35,6 +35,11 @@ export const AppProvider = ({ children, renderFailure }) => {
     HostService.keepForOffline((update) => toast(WORDS.updateReady, { label: WORDS.reload, onPress: update }));
   }, [toast]);
 
+  useEffect(
+    () => account?.billing.onChange((plan) => actions.updateSession(session, { user: { ...session.user, plan } })),
+    [account, actions, session],
+  );
+
   const value = useMemo(
     () => ({
       ...account,
@@ -63,7 +68,7 @@ AppProvider.propTypes = { children: PropTypes.node, renderFailure: PropTypes.fun
 
 /**
  * `theme`, `settings`, `changeSettings(changes)` and `startSession({ server, accessToken, refreshToken, user })`.
- * When signed in, also `session`, `user`, `client`, `replica`, `memory`, `setUser(user)` and `signOut()`, which erases
- * the account's notes from this device.
+ * When signed in, also `session`, `user`, `client`, `replica`, `billing`, `memory`, `setUser(user)` and `signOut()`,
+ * which erases the account's notes from this device.
  */
 export const useApp = () => useContext(AppContext);

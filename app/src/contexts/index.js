@@ -5,6 +5,7 @@ export * from './replica';
 export * from './useCopy';
 export * from './useLoad';
 export * from './useNoteActions';
+export * from './useRemembered';
 export * from './useSyncNews';
 export * from './useTask';
 export * from './useWide';

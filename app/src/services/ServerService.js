@@ -1,6 +1,7 @@
 import { createClient, openReplica } from 'markdown-vault/sdk';
 import { createLive } from 'markdown-vault/sdk/live/index.js';
 
+import { BillingService } from './BillingService';
 import { MemoryService } from './MemoryService';
 import { CLIENT_PARTS, createReplicaParts } from './platform';
 import { WORDS } from '../modules';
@@ -30,8 +31,9 @@ export const ServerService = {
       client,
       live: createLive,
     });
+    const billing = BillingService.open({ client, replica });
     const memory = MemoryService.within(replica.cache('app'));
 
-    return { client, lastPlace: await memory.read('place'), memory, replica };
+    return { billing, client, lastPlace: await memory.read('place'), memory, replica };
   },
 };
