@@ -1,4 +1,4 @@
-import { VaultError } from './errors.js';
+import { checkFields } from './fields.js';
 import { LIMITS } from './limits.js';
 import { hasLoneSurrogate } from './text.js';
 
@@ -37,13 +37,4 @@ export const accountFaults = {
   label: (text) => lineFault('A label', text, ACCOUNT_LIMITS.label),
 };
 
-/**
- * Checks those of `fields` that have a rule and a value.
- * @throws {VaultError} 400 for the first fault, with its `field` in the details
- */
-export const checkAccountFields = (fields) => {
-  for (const [field, faultOf] of Object.entries(accountFaults)) {
-    const fault = fields[field] != null && faultOf(fields[field]);
-    if (fault) throw new VaultError(400, 'invalid_field', fault, { field });
-  }
-};
+export const checkAccountFields = (fields) => checkFields(accountFaults, fields);

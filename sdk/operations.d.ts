@@ -111,16 +111,16 @@ export interface Operations {
     input: {
       /** driveA is WebDAV, driveB is S3, driveC is SFTP. */
       provider: 'driveA' | 'driveB' | 'driveC';
-      /** driveA takes url, username, password. driveB takes endpoint, bucket, accessKeyId, secretAccessKey, region. driveC takes host, username, port, password, privateKey, passphrase. */
+      /** driveA takes url, username, password. driveB takes endpoint, bucket, region, accessKeyId, secretAccessKey. driveC takes host, port, username, password, privateKey, passphrase. */
       credentials: {
         url?: string;
         username?: string;
         password?: string;
         endpoint?: string;
         bucket?: string;
+        region?: string;
         accessKeyId?: string;
         secretAccessKey?: string;
-        region?: string;
         host?: string;
         port?: number;
         privateKey?: string;
@@ -150,16 +150,16 @@ export interface Operations {
       vaultId: string;
       /** driveA is WebDAV, driveB is S3, driveC is SFTP. */
       provider: 'driveA' | 'driveB' | 'driveC';
-      /** driveA takes url, username, password. driveB takes endpoint, bucket, accessKeyId, secretAccessKey, region. driveC takes host, username, port, password, privateKey, passphrase. */
+      /** driveA takes url, username, password. driveB takes endpoint, bucket, region, accessKeyId, secretAccessKey. driveC takes host, port, username, password, privateKey, passphrase. */
       credentials: {
         url?: string;
         username?: string;
         password?: string;
         endpoint?: string;
         bucket?: string;
+        region?: string;
         accessKeyId?: string;
         secretAccessKey?: string;
-        region?: string;
         host?: string;
         port?: number;
         privateKey?: string;
@@ -822,16 +822,16 @@ export interface Operations {
   updateConnector(
     input: {
       id: string;
-      /** driveA takes url, username, password. driveB takes endpoint, bucket, accessKeyId, secretAccessKey, region. driveC takes host, username, port, password, privateKey, passphrase. */
+      /** driveA takes url, username, password. driveB takes endpoint, bucket, region, accessKeyId, secretAccessKey. driveC takes host, port, username, password, privateKey, passphrase. */
       credentials: {
         url?: string;
         username?: string;
         password?: string;
         endpoint?: string;
         bucket?: string;
+        region?: string;
         accessKeyId?: string;
         secretAccessKey?: string;
-        region?: string;
         host?: string;
         port?: number;
         privateKey?: string;

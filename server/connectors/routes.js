@@ -6,19 +6,21 @@ import {
   requestSync,
   updateCredentials,
 } from './connectors.js';
-import { PROVIDERS } from './drives/index.js';
-import { VaultError } from '../../core/errors.js';
+import { checkFields } from '../../core/fields.js';
+import { driveFaults } from '../../core/integrations.js';
 import { array, integer, noContent, nullable, object, params, string } from '../schemas.js';
 
 const provider = {
   ...string,
-  enum: Object.keys(PROVIDERS),
+  enum: Object.keys(driveFaults),
   description: 'driveA is WebDAV, driveB is S3, driveC is SFTP.',
 };
+const everyField = (value) =>
+  Object.fromEntries(Object.values(driveFaults).flatMap((rules) => Object.keys(rules).map((name) => [name, value])));
 const credentials = {
-  ...object({}, Object.assign({}, ...Object.values(PROVIDERS).map((each) => each.credentials.properties))),
-  description: Object.entries(PROVIDERS)
-    .map(([name, each]) => `${name} takes ${Object.keys(each.credentials.properties).join(', ')}.`)
+  ...object({}, { ...everyField(string), port: integer }),
+  description: Object.entries(driveFaults)
+    .map(([name, rules]) => `${name} takes ${Object.keys(rules).join(', ')}.`)
     .join(' '),
 };
 const folder = { type: 'string', maxLength: 2048, default: '' };
@@ -38,12 +40,11 @@ const Connector = object({
 });
 
 /** The body's credentials, if they are complete for this kind of drive. */
-const credentialsOf = (request, name) => {
-  const { required, properties } = PROVIDERS[name].credentials;
-  const given = request.body.credentials;
-  const missing = required.filter((field) => given[field] === undefined);
-  if (missing.length > 0) throw new VaultError(400, 'invalid_request', `The credentials need: ${missing.join(', ')}.`);
-  return Object.fromEntries(Object.entries(given).filter(([field]) => Object.hasOwn(properties, field)));
+const credentialsOf = ({ body }, name) => {
+  checkFields(driveFaults[name], { ...everyField(''), ...body.credentials });
+  return Object.fromEntries(
+    Object.entries(body.credentials).filter(([field]) => Object.hasOwn(driveFaults[name], field)),
+  );
 };
 
 export default async (app) => {

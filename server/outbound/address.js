@@ -3,6 +3,7 @@ import { isIP } from 'node:net';
 import ipaddr from 'ipaddr.js';
 
 import { VaultError } from '../../core/errors.js';
+import { urlFault } from '../../core/integrations.js';
 
 const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
 const WITH_PORT = /^(\[.+\]|[^:]+):(\d+)$/;
@@ -52,8 +53,8 @@ const invalid = (message) => new VaultError(400, 'invalid_url', message);
  */
 export const checkUrl = (text, allowHosts) => {
   const url = URL.parse(text);
-  if (!['http:', 'https:'].includes(url?.protocol)) throw invalid('The address must start with https://.');
-  if (url.username || url.password) throw invalid('The address cannot hold a user name or a password.');
+  const fault = urlFault(url?.href ?? '');
+  if (fault) throw invalid(fault);
   const host = bareHost(url.hostname);
   const port = Number(url.port || (url.protocol === 'https:' ? 443 : 80));
   const target = { host, port, address: isIP(host) ? host : undefined };

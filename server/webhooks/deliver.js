@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 
 import { v7 as uuid } from 'uuid';
 
+import { isDelivered } from '../../core/integrations.js';
 import { lockRow } from '../documents/queries.js';
 import { reasonOf, withDeadline } from '../outbound/outbound.js';
 
@@ -14,8 +15,6 @@ const ANSWER_MS = 10_000;
 // A turn's outcomes share one commit. After a crash they are sent again, under the same delivery ids.
 const TURN_EVENTS = 100;
 const TURN_MS = 500;
-
-const isSuccess = (statusCode) => statusCode >= 200 && statusCode < 300;
 
 const post = async (app, webhook, { id, event, documentId, vaultId, path, occurredAt }, stopping) => {
   const body = JSON.stringify({ event, documentId, vaultId, path, occurredAt });
@@ -37,7 +36,7 @@ const post = async (app, webhook, { id, event, documentId, vaultId, path, occurr
   }
 };
 
-const failuresAfter = (failures, { statusCode }) => (isSuccess(statusCode) ? 0 : failures + 1);
+const failuresAfter = (failures, { statusCode }) => (isDelivered(statusCode) ? 0 : failures + 1);
 
 const record = async (app, trx, webhookId, outcomes) => {
   const webhook = await lockRow(trx, 'webhooks', webhookId);
@@ -47,7 +46,7 @@ const record = async (app, trx, webhookId, outcomes) => {
     const { id, vaultId, event, documentId, path, attempt } = queued;
     const dueAt = new Date(Date.parse(outcome.createdAt) + FIRST_RETRY_MS * BACKOFF ** (attempt - 1)).toISOString();
     const change =
-      isSuccess(outcome.statusCode) || attempt > RETRIES
+      isDelivered(outcome.statusCode) || attempt > RETRIES
         ? trx.deleteFrom('webhookQueue')
         : trx.updateTable('webhookQueue').set({ attempt: attempt + 1, dueAt });
     // The row is gone if its vault was erased meanwhile.

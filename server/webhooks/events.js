@@ -2,8 +2,6 @@ import { v7 as uuid } from 'uuid';
 
 import { inChunks } from '../database/chunks.js';
 
-export const EVENTS = ['document.created', 'document.updated', 'document.deleted', 'document.published'];
-
 const eventsOf = ({ entry, before }) => {
   const wasLive = Boolean(before) && !before.deletedAt;
   if (entry.kind !== 'note') return [];

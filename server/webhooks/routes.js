@@ -1,18 +1,16 @@
 import { deliveriesOf } from './deliver.js';
-import { EVENTS } from './events.js';
 import { createWebhook, deleteWebhook, listWebhooks, ownedWebhook, updateWebhook } from './webhooks.js';
+import { WEBHOOK_EVENTS } from '../../core/integrations.js';
 import { array, boolean, integer, noContent, nullable, object, params, string } from '../schemas.js';
 
-const event = { type: 'string', enum: EVENTS };
-const url = { type: 'string', maxLength: 2048 };
-const events = { ...array(event), minItems: 1 };
-const secret = { type: 'string', maxLength: 256 };
+const event = { type: 'string', enum: WEBHOOK_EVENTS };
+const events = array(event);
 
 const fields = {
   id: string,
   ownerId: string,
   url: string,
-  events: array(event),
+  events,
   active: boolean,
   failures: { ...integer, description: 'Failed attempts in a row. At 50 the webhook becomes inactive.' },
   pending: { ...integer, description: 'Events that wait to be sent.' },
@@ -46,7 +44,7 @@ export default async (app) => {
     schema: {
       operationId: 'createWebhook',
       summary: 'Add a webhook. Without a `secret` one is made; only this answer holds it.',
-      body: object({ url, events }, { secret }),
+      body: object({ url: string, events }, { secret: string }),
       response: { 201: object({ ...fields, secret: string }) },
     },
     handler: async ({ user, body }, reply) => reply.status(201).send(await createWebhook(app, user.id, body)),
@@ -57,7 +55,7 @@ export default async (app) => {
     schema: {
       operationId: 'updateWebhook',
       params: params('id'),
-      body: object({}, { url, events, secret, active: boolean }),
+      body: object({}, { url: string, events, secret: string, active: boolean }),
       response: { 200: Webhook },
     },
     handler: ({ user, params: { id }, body }) => updateWebhook(app, user.id, id, body),

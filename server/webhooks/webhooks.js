@@ -2,6 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { wakeWebhook } from './events.js';
 import { VaultError } from '../../core/errors.js';
+import { checkFields } from '../../core/fields.js';
+import { webhookFaults } from '../../core/integrations.js';
 import { lockRow } from '../documents/queries.js';
 import { notFound } from '../errors.js';
 
@@ -23,13 +25,16 @@ const webhooksOf = (db, ownerId) =>
 const present = (row) => ({ ...row, events: JSON.parse(row.events), active: Boolean(row.active) });
 
 /** The columns for those of the user's choices that are given. */
-const columnsOf = (app, id, { url, events, secret, active }) => ({
-  ...(url !== undefined && { url: app.outbound.checkUrl(url).href }),
-  ...(events && { events: JSON.stringify([...new Set(events)]) }),
-  ...(secret && { sealedSecret: app.secrets.seal(id, secret) }),
-  ...(active !== undefined && { active: Number(active) }),
-  ...(active && { failures: 0 }),
-});
+const columnsOf = (app, id, { url, events, secret, active }) => {
+  checkFields(webhookFaults, { url, events, secret });
+  return {
+    ...(url !== undefined && { url: app.outbound.checkUrl(url).href }),
+    ...(events && { events: JSON.stringify([...new Set(events)]) }),
+    ...(secret && { sealedSecret: app.secrets.seal(id, secret) }),
+    ...(active !== undefined && { active: Number(active) }),
+    ...(active && { failures: 0 }),
+  };
+};
 
 export const listWebhooks = async (db, ownerId) =>
   (await webhooksOf(db, ownerId).orderBy('createdAt').execute()).map(present);

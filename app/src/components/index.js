@@ -5,6 +5,7 @@ export * from './Card';
 export * from './Chip';
 export * from './Comparison';
 export * from './Field';
+export * from './Form';
 export * from './Header';
 export * from './Heading';
 export * from './Icon';

@@ -29,7 +29,7 @@ for (const provider of ['driveA', 'driveB', 'driveC']) {
       const inner = (await browse({ folder: `${folder.id}/` })).body.folders.map(({ id }) => id);
       assert.deepEqual(inner, [`${folder.id}/Work`, `${folder.id}/日记`]);
       assert.deepEqual(refusal(await browse({ credentials: drive.credentials('wrong') })), [422, 'drive_refused']);
-      assert.deepEqual(refusal(await browse({ credentials: {} })), [400, 'invalid_request']);
+      assert.deepEqual(refusal(await browse({ credentials: {} })), [400, 'invalid_field']);
       assert.deepEqual(refusal(await browse({ folder: '../other' })), [400, 'invalid_path']);
     });
 
@@ -122,7 +122,7 @@ describe('an SFTP connector', needs('rclone'), () => {
     });
     assert.match((await browse({ privateKey: slow.private, passphrase: 'p' })).body.message, /over 32 rounds/);
     assert.match((await browse({ privateKey: slow.public })).body.message, /public key/);
-    assert.equal((await browse({})).body.code, 'drive_refused');
+    assert.equal((await browse({})).body.code, 'invalid_field');
   });
 
   it('pins the host key on first use', async () => {

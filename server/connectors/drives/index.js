@@ -1,6 +1,5 @@
 import { checkPath } from '../../../core/paths.js';
 import { withDeadline } from '../../outbound/outbound.js';
-import { object } from '../../schemas.js';
 import { asDriveCall, unreachable } from '../errors.js';
 
 /**
@@ -19,35 +18,18 @@ import { asDriveCall, unreachable } from '../errors.js';
 
 const LISTED_ITEMS = 200_000;
 
-const text = { type: 'string', maxLength: 2048 };
-const needed = { ...text, minLength: 1 };
-
 /** The three drives. An adapter and its library load when the first drive of its kind is opened. */
 export const PROVIDERS = {
   driveA: {
     load: () => import('./webdav.js'),
-    credentials: object({ url: needed, username: text, password: text }),
     addressOf: ({ url }) => url.split(/[?#]/)[0],
   },
   driveB: {
     load: () => import('./s3.js'),
-    credentials: object(
-      { endpoint: needed, bucket: needed, accessKeyId: needed, secretAccessKey: needed },
-      { region: text },
-    ),
     addressOf: ({ endpoint, bucket }) => `${new URL(endpoint).origin}/${bucket}`,
   },
   driveC: {
     load: () => import('./sftp.js'),
-    credentials: object(
-      { host: needed, username: needed },
-      {
-        port: { type: 'integer', minimum: 1, maximum: 65535 },
-        password: text,
-        privateKey: { ...text, maxLength: 16_384 },
-        passphrase: text,
-      },
-    ),
     addressOf: ({ host, port = 22 }) => `sftp://${host.toLowerCase()}:${port}`,
     // A folder is under the login folder unless it starts with a slash.
     hasAbsolutePaths: true,

@@ -27,7 +27,7 @@ const describe = (response) => {
 };
 
 /** @type {import('./index.js').Open} */
-export const open = async ({ url, username, password }, context) => {
+export const open = async ({ url, username = '', password = '' }, context) => {
   const { origin, pathname } = context.outbound.checkUrl(url);
   const top = origin + pathname.replace(/\/?$/, '/');
   const authorization = `Basic ${Buffer.from(`${username}:${password}`).toString('base64')}`;

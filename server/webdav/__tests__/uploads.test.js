@@ -6,10 +6,10 @@ import { after, it } from 'node:test';
 import pLimit from 'p-limit';
 
 import { mount } from './client.js';
+import { WEBHOOK_EVENTS } from '../../../core/integrations.js';
 import { LIMITS, PLANS } from '../../../core/limits.js';
 import { startServer } from '../../__tests__/harness.js';
 import { startReceiver } from '../../outbound/__tests__/receiver.js';
-import { EVENTS } from '../../webhooks/events.js';
 
 // No note is embedded while these tests run.
 const server = await startServer({ MDVAULT_ALLOW_HOSTS: '127.0.0.1', MDVAULT_EMBED_DELAY_MS: '86400000' });
@@ -17,7 +17,7 @@ after(() => server.close());
 
 /** Gives a function for the events that have been delivered so far, oldest first. */
 const listen = async (t, { owner }) => {
-  const { id } = await owner.ok('POST', '/webhooks', { url: (await startReceiver(t)).url, events: EVENTS });
+  const { id } = await owner.ok('POST', '/webhooks', { url: (await startReceiver(t)).url, events: WEBHOOK_EVENTS });
   return async () => {
     await server.app.jobs.drain();
     return (await owner.ok('GET', `/webhooks/${id}/deliveries`)).map(({ event }) => event).reverse();

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { createHmac } from 'node:crypto';
 import { after, it } from 'node:test';
 
+import { WEBHOOK_EVENTS } from '../../../core/integrations.js';
 import { startServer } from '../../__tests__/harness.js';
 import { noteContent } from '../../documents/content.js';
 import { startReceiver, withStatus } from '../../outbound/__tests__/receiver.js';
-import { EVENTS } from '../events.js';
 
 const HOUR = 3_600_000;
 const SECRET = 'a secret of the receiver';
@@ -13,7 +13,7 @@ const SECRET = 'a secret of the receiver';
 const server = await startServer({ MDVAULT_ALLOW_HOSTS: '127.0.0.1' });
 after(() => server.close());
 
-const start = async (t, { answer, events = EVENTS } = {}) => {
+const start = async (t, { answer, events = WEBHOOK_EVENTS } = {}) => {
   const { user } = await server.signUp();
   const owner = server.as((await server.app.credentials.issue(user.id, 'api')).secret);
   const vault = await owner.addVault();
@@ -141,7 +141,7 @@ it('logs why a receiver could not be reached', async (t) => {
 it('lets saves and other receivers go on while one hangs, and sends again what a shutdown cut off', async (t) => {
   const { owner, vault, receiver: slow, log } = await start(t, { answer: () => {} });
   const quick = await startReceiver(t);
-  await owner.ok('POST', '/webhooks', { url: quick.url, events: EVENTS });
+  await owner.ok('POST', '/webhooks', { url: quick.url, events: WEBHOOK_EVENTS });
   await owner.addNote(vault, 'a.md');
   await slow.until(1);
   await owner.addNote(vault, 'b.md');
@@ -159,7 +159,10 @@ it('lets saves and other receivers go on while one hangs, and sends again what a
 it('shows a secret once, stores it encrypted, and hides a webhook from other accounts', async (t) => {
   const { owner, webhook, receiver, path, state } = await start(t);
   assert.equal((await state()).secret, undefined);
-  assert.match((await owner.ok('POST', '/webhooks', { url: receiver.url, events: EVENTS })).secret, /^[\w-]{32}$/);
+  assert.match(
+    (await owner.ok('POST', '/webhooks', { url: receiver.url, events: WEBHOOK_EVENTS })).secret,
+    /^[\w-]{32}$/,
+  );
   const row = await server.app.db.selectFrom('webhooks').selectAll().where('id', '=', webhook.id).executeTakeFirst();
   assert.ok(!JSON.stringify(row).includes(SECRET));
 
@@ -176,10 +179,11 @@ it('shows a secret once, stores it encrypted, and hides a webhook from other acc
 
 it('refuses a bad address, no events, and too many webhooks', async (t) => {
   const { owner, receiver } = await start(t);
-  const codeOf = async (url, events = EVENTS) => (await owner.call('POST', '/webhooks', { url, events })).body.code;
-  assert.equal(await codeOf('not a URL'), 'invalid_url');
+  const codeOf = async (url, events = WEBHOOK_EVENTS) =>
+    (await owner.call('POST', '/webhooks', { url, events })).body.code;
+  assert.equal(await codeOf('not a URL'), 'invalid_field');
   assert.equal(await codeOf(`https://[::1]:${receiver.port}`), 'address_not_allowed');
-  assert.equal(await codeOf(receiver.url, []), 'invalid_request');
+  assert.equal(await codeOf(receiver.url, []), 'invalid_field');
   const codes = await Promise.all(Array.from({ length: 20 }, () => codeOf(receiver.url)));
   assert.deepEqual(codes.filter(Boolean), ['webhook_limit']);
 });

@@ -3,6 +3,17 @@ import { LIMITS, PLANS } from 'markdown-vault/core/limits.js';
 import { countOf, formatNumber } from '../format';
 
 export const account = {
+  form: {
+    show: (label) => `Show ${label.toLowerCase()}`,
+    hide: (label) => `Hide ${label.toLowerCase()}`,
+    discardQuestion: {
+      title: 'Discard what you typed?',
+      message: 'It has not been saved.',
+      action: 'Discard',
+      cancel: 'Keep editing',
+    },
+  },
+
   signIn: {
     title: 'Your notes, where you keep them.',
     caption: 'Plain Markdown that works offline and syncs with a server that you choose.',

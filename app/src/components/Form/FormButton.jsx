@@ -1,0 +1,28 @@
+import PropTypes from 'prop-types';
+import { useFormState } from 'react-hook-form';
+
+import { Button } from '../Button';
+import { Text } from '../Text';
+
+/** What is wrong with a part of a `useForm` that is not a FormField. */
+export const FormFault = ({ form, name }) => {
+  const { errors } = useFormState({ control: form.control });
+
+  return errors[name] ? (
+    <Text color="error" role="alert" size="caption">
+      {errors[name].message}
+    </Text>
+  ) : null;
+};
+
+FormFault.propTypes = { form: PropTypes.object.isRequired, name: PropTypes.string.isRequired };
+
+/** Submits a `useForm`, under the refusal that none of its fields is to blame for. */
+export const FormButton = ({ form, ...others }) => (
+  <>
+    <FormFault form={form} name="root" />
+    <Button busy={form.busy} onPress={form.submit} {...others} />
+  </>
+);
+
+FormButton.propTypes = { form: PropTypes.object.isRequired };

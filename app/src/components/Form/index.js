@@ -1,0 +1,2 @@
+export * from './FormButton';
+export * from './FormField';
