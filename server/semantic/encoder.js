@@ -60,8 +60,8 @@ const straysOf = ({ context, sentences, tokens }, output, { unrelated }) => {
 };
 
 /**
- * Loads a model from `describeModel`, with 8-bit weights on one core. Texts go through it one by one: on a CPU a batch
- * is no faster, and it would make a text's vector depend on the texts beside it.
+ * Loads a model from `describeModel`, on one core. Texts go through it one by one, since with 8-bit weights a batch
+ * would make a text's vector depend on the texts beside it.
  */
 export const loadEncoder = async (model) => {
   const { AutoModel, AutoTokenizer, Tensor } = await importTransformers(model.cacheFolder);
@@ -69,7 +69,7 @@ export const loadEncoder = async (model) => {
   // The network comes first, because its errors name the cause and the tokenizer's do not.
   const network = await AutoModel.from_pretrained(model.source, {
     ...where,
-    dtype: 'q8',
+    dtype: model.dtype,
     session_options: { intraOpNumThreads: 1, interOpNumThreads: 1 },
   });
   const tokenizer = await AutoTokenizer.from_pretrained(model.source, where);

@@ -5,7 +5,9 @@ import { pipeline } from 'node:stream/promises';
 
 export const DEFAULT_MODEL = 'Xenova/all-MiniLM-L6-v2';
 
-const WEIGHTS_FILE = 'onnx/model_quantized.onnx';
+const WEIGHTS_FILES = { q8: 'onnx/model_quantized.onnx', fp32: 'onnx/model.onnx' };
+/** These convert models for the library, with 8-bit weights. A model's own makers publish only full ones. */
+const CONVERTERS = /^(Xenova|onnx-community)\//;
 const HUB_NAME = /^\w[\w.-]*\/[\w.-]+$/;
 const FINGERPRINT_LENGTH = 12;
 
@@ -25,11 +27,16 @@ export const silenceRuntime = () => {
 };
 
 /** A folder can be given other weights under the same name. Weights that cannot be read fail later, with the cause. */
-const fingerprint = async (folder) => {
+const fingerprint = async (file) => {
   const digest = createHash('sha256').setEncoding('hex');
-  await pipeline(createReadStream(join(folder, WEIGHTS_FILE)), digest).catch(() => {});
+  await pipeline(createReadStream(file), digest).catch(() => {});
   return digest.read()?.slice(0, FINGERPRINT_LENGTH);
 };
+
+const precisionIn = (folder) =>
+  Object.keys(WEIGHTS_FILES).find((dtype) => existsSync(join(folder, WEIGHTS_FILES[dtype]))) ?? 'q8';
+
+const precisionOnHub = (name) => (CONVERTERS.test(name) ? 'q8' : 'fp32');
 
 /**
  * What is known of the configured model without loading it. Vectors are stored under its `id`.
@@ -39,8 +46,10 @@ export const describeModel = async ({ model = DEFAULT_MODEL, modelCache }) => {
   const local = existsSync(model) || !HUB_NAME.test(model);
   const name = basename(model);
   const traits = FAMILIES.filter(([pattern]) => pattern.test(name)).map(([, family]) => family);
+  const dtype = local ? precisionIn(model) : precisionOnHub(model);
   return Object.assign({ ...USUAL }, ...traits, {
-    id: local ? `${name}@${await fingerprint(model)}` : model,
+    id: local ? `${name}@${await fingerprint(join(model, WEIGHTS_FILES[dtype]))}` : model,
+    dtype,
     source: local ? resolve(model) : model,
     local,
     cacheFolder: modelCache,
