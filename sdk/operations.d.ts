@@ -664,6 +664,7 @@ export interface Operations {
         within?: string;
         since?: number;
         isCopy?: boolean;
+        forGood?: boolean;
         updatedAt?: string;
       }[];
       cursor?: string;

@@ -22,7 +22,7 @@ describe('devices under dropped, repeated and delayed messages, kills, full stor
     const { stdout, stderr } = await simulate(`--seeds=${SEEDS}`, '--jobs=2');
     assert.match(stdout, new RegExp(`^${SEEDS} seeds passed`), stdout + stderr);
     const totals = JSON.parse(stdout.split('\n')[1]);
-    for (const event of ['applied', 'conflict', 'skipped', 'kills', 'restarts', 'restores'])
+    for (const event of ['applied', 'conflict', 'skipped', 'erased', 'kills', 'restarts', 'restores'])
       assert(totals[event] > 0, event);
   });
 

@@ -22,7 +22,7 @@ const queueOf = ({ outbox, root }, livePending) => {
         id,
         vaultId,
         docId,
-        op,
+        op: payload.forGood ? 'erase' : op,
         kind: payload.kind,
         path: payload.path,
         createdAt,

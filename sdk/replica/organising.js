@@ -1,6 +1,6 @@
 import { editVault, firstFree, notFound, placeAt, readTexts } from './editing.js';
 import { isLiveText } from './notes.js';
-import { entryOf, isAtOrInside, movedPath } from './overlay.js';
+import { entryOf, isAtOrInside, isInTrash, movedPath } from './overlay.js';
 import { planRelinking } from './relink.js';
 import { VaultError } from '../../core/errors.js';
 import { checkPath, foldName, isInside, numberedPath } from '../../core/paths.js';
@@ -86,7 +86,7 @@ export const createOrganising = (context, view, notes) => {
         return;
       }
       for (const { id, kind, path } of rows) {
-        if (kind !== 'folder' && view.get(id)?.deletedAt) addRestore(editing, view.get(id));
+        if (isInTrash(view.get(id))) addRestore(editing, view.get(id));
         if (kind === 'folder' && !view.catalog.byPath(path)) editing.add('create', newId(), { kind, path });
       }
     });
@@ -122,9 +122,16 @@ export const createOrganising = (context, view, notes) => {
         return { rows, changes: [...changes, add('delete', folderId(path), { kind: 'folder', path })] };
       }),
 
+    /** Erases notes and files that are in the trash, with their history, here and on every other device. */
+    eraseNotes: (ids) =>
+      edit(({ add }) => {
+        for (const { id, kind, path, etag } of ids.map(view.get).filter(isInTrash))
+          add('delete', id, { kind, path, etag, forGood: true });
+      }),
+
     async restoreNote(id) {
       await edit((editing) => {
-        if (!view.get(id)) throw notFound('note');
+        if (!view.get(id) || view.get(id).isErased) throw notFound('note');
         if (view.get(id).deletedAt) addRestore(editing, view.get(id));
       });
       return entryOf(view.get(id));

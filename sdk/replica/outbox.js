@@ -100,6 +100,8 @@ export const settle = (outbox, results) => {
     const earlier = landed.get(change.docId);
     // After a conflict, a rename is still meant for the original.
     if (!earlier || (change.op === 'move' && earlier.isCopy)) return change;
+    // Its text joined an equal note, whose history this device did not mean to erase.
+    if (change.payload.forGood && earlier.docId !== change.docId && !earlier.isCopy) return change;
     const payload =
       change.payload.etag === null && earlier.etag ? { ...change.payload, etag: earlier.etag } : change.payload;
     if (hasText(change)) earlier.etag = undefined;

@@ -26,6 +26,9 @@ export const entryOf = (row) => {
   };
 };
 
+/** Whether a row is a deleted note or file that can be restored. */
+export const isInTrash = (row) => Boolean(row?.deletedAt) && row.kind !== 'folder' && !row.isErased;
+
 /** Where `path` is after the folder `from` has become `to`. Spellings of a path can differ in length, but not in depth. */
 export const movedPath = (path, from, to) => [to, ...path.split('/').slice(from.split('/').length)].join('/');
 
@@ -48,7 +51,7 @@ export const overlayOf = (rows, changes) => {
 
   const write = ({ docId, createdAt, payload: { kind, path, text, size, outline, updatedAt = createdAt } }) => {
     const row = get(docId);
-    const place = row && !row.deletedAt ? {} : { path, deletedAt: undefined };
+    const place = row && !row.deletedAt ? {} : { path, deletedAt: undefined, isErased: undefined };
     const content = text && { text, size, outline, etag: null, updatedAt };
     set(row ?? { id: docId, kind, size: 0, updatedAt }, { ...place, ...content });
   };
@@ -63,7 +66,14 @@ export const overlayOf = (rows, changes) => {
     for (const row of removed) if (row && !row.deletedAt) set(row, { deletedAt: createdAt });
   };
 
-  const steps = { create: write, update: write, move, delete: remove };
+  const erase = ({ docId }) => isInTrash(get(docId)) && set(get(docId), { isErased: true });
+
+  const steps = {
+    create: write,
+    update: write,
+    move,
+    delete: (change) => (change.payload.forGood ? erase : remove)(change),
+  };
   // A refused text stays readable. Anything else that was refused did not happen.
   for (const change of changes) if (!change.refusal || change.payload.text) steps[change.op](change);
   return overlay;

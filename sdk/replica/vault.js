@@ -1,7 +1,7 @@
 import { createFiles } from './files.js';
 import { createNotes } from './notes.js';
 import { createOrganising } from './organising.js';
-import { entryOf } from './overlay.js';
+import { entryOf, isInTrash } from './overlay.js';
 import { LIMITS } from '../../core/limits.js';
 
 const TRASH_MS = LIMITS.trashDays * 24 * 60 * 60_000;
@@ -33,7 +33,7 @@ export const openVault = (context, view) => {
     trash: () =>
       view
         .all()
-        .filter((row) => row.deletedAt && row.kind !== 'folder' && !hasExpired(context, row))
+        .filter((row) => isInTrash(row) && !hasExpired(context, row))
         .sort((a, b) => (a.deletedAt < b.deletedAt ? 1 : -1))
         .map(entryOf),
     ...notes,

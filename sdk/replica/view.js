@@ -5,7 +5,7 @@ import { createCatalog } from '../../core/catalog.js';
 /** The id under which the documents that others share are opened, as if they were a vault. */
 export const SHARED = 'shared';
 
-const SHOWN = ['path', 'text', 'etag', 'deletedAt', 'cursor'];
+const SHOWN = ['path', 'text', 'etag', 'deletedAt', 'isErased', 'cursor'];
 const looksTheSame = (a, b) => a && b && SHOWN.every((field) => a[field] === b[field]);
 
 /** The shared documents in the shape of a listing. They come whole with the root, and their texts are live. */

@@ -4,7 +4,7 @@ import { checkEtag } from './content.js';
 import { createHistory } from './history.js';
 import { NO_OUTLINE } from './outlines.js';
 import { createPlacement } from './placement.js';
-import { lockRow, readBytes } from './queries.js';
+import { isInTrash, lockRow, readBytes } from './queries.js';
 import { createTree } from './tree.js';
 import { VaultError } from '../../core/errors.js';
 import { PLANS } from '../../core/limits.js';
@@ -168,6 +168,13 @@ export const createDraft = ({ trx, vault, actor, now }) => {
       const placed = (await placement.check(entry.kind, path)).claim();
       if (entry.kind === 'note') notesAdded += 1;
       return tree.set(entry, { path: placed, pathKey: foldName(placed), deletedAt: null });
+    },
+
+    /** Erases the text and history of a note or file in the trash. Its row stays, as a tombstone for devices. */
+    async erase(entry) {
+      requireOwner();
+      if (!isInTrash(entry)) throw notFound('item in the trash');
+      return tree.set(entry, { etag: null, size: 0, outline: NO_OUTLINE, crdtEpoch: null, versionedEtag: null });
     },
 
     /** @param {{ published?: 0 | 1, crdtEpoch?: string, updatedAt?: string }} fields */

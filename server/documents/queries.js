@@ -3,6 +3,9 @@ import { foldName } from '../../core/paths.js';
 export const entriesOf = (db, vaultId) =>
   db.selectFrom('entries').selectAll('entries').where('entries.vaultId', '=', vaultId);
 
+/** Whether an entry is a deleted note or file that can still be restored. */
+export const isInTrash = (entry) => Boolean(entry?.deletedAt && entry.etag);
+
 export const liveEntries = (db, vaultId) => entriesOf(db, vaultId).where('pathKey', 'is not', null);
 
 /** Narrows a query of entries to what a folder holds, at any depth. `0` is the character after `/`. */

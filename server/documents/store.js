@@ -52,6 +52,15 @@ const dropUnheld = async (trx, entries) => {
   }
 };
 
+const dropErased = async (trx, entries) => {
+  for (const ids of inChunks(entries.map(({ id }) => id))) {
+    await trx.deleteFrom('contents').where('entryId', 'in', ids).execute();
+    for (const table of ['versions', 'collaborators', 'liveDocuments', 'shareLinks']) {
+      await trx.deleteFrom(table).where('docId', 'in', ids).execute();
+    }
+  }
+};
+
 /** Stores a draft's changes in few statements, and advances the vault's change feed by one for each entry. */
 export const store = async ({ trx, vault, now }, { changed, versions, contents, notesAdded }, commitId) => {
   for (const [entry, before] of changed) {
@@ -68,6 +77,10 @@ export const store = async ({ trx, vault, now }, { changed, versions, contents, 
   await dropUnheld(
     trx,
     [...changed.keys()].filter((entry) => changed.get(entry) && rewritten.has(entry.id)),
+  );
+  await dropErased(
+    trx,
+    [...changed.keys()].filter((entry) => entry.kind !== 'folder' && !entry.etag),
   );
   await trx.insertInto('commits').values({ vaultId: vault.id, seq: vault.seq, id: commitId }).execute();
   await trx.updateTable('vaults').set(head).where('id', '=', vault.id).execute();

@@ -90,7 +90,7 @@ export const followBodies = (app, rooms) => {
 
   app.writer.follow(async (draft, changes) => {
     if (draft.actor.deviceId === LIVE_DEVICE) return;
-    for (const { entry, before } of changes.filter(({ before }) => before?.crdtEpoch)) {
+    for (const { entry, before } of changes.filter(({ entry, before }) => before?.crdtEpoch && entry.crdtEpoch)) {
       if (entry.etag !== before.etag) await enterWrite(draft, entry);
       // Typing that was acknowledged just before a note went to the trash has waited there.
       if (before.deletedAt) await queueBody(app, draft.trx, { docId: entry.id, ownerId: draft.vault.ownerId });

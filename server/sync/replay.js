@@ -15,10 +15,10 @@ const refusalOf = (error) => {
 };
 
 const prepare = ({ body, ...change }) => {
-  const { id, docId, op, kind, path, from = path, etag, since, within, isCopy } = change;
+  const { id, docId, op, kind, path, from = path, etag, since, within, isCopy, forGood } = change;
   try {
     const content = kind === 'note' && (body !== undefined || op === 'create') ? noteContent(body ?? '') : undefined;
-    const payload = JSON.stringify([docId, op, kind, path, from, etag, since, within, isCopy, content?.etag]);
+    const payload = JSON.stringify([docId, op, kind, path, from, etag, since, within, isCopy, forGood, content?.etag]);
     return { ...change, from, content, digest: hash('sha256', payload, 'base64url'), refusal: undefined };
   } catch (error) {
     return { id, refusal: refusalOf(error) };

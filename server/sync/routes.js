@@ -28,6 +28,7 @@ const Change = object(
     within: path,
     since: counter,
     isCopy: boolean,
+    forGood: boolean,
     updatedAt: dateTime,
   },
 );

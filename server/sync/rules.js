@@ -1,4 +1,5 @@
 import { conflictPath, folderOf, isInside, joinPath, nameOf, numberedPath } from '../../core/paths.js';
+import { isInTrash } from '../documents/queries.js';
 
 /*
  * What each change from a device does to a vault that may have moved on. Every rule gives
@@ -82,8 +83,17 @@ const move = async (draft, { kind, docId, from, path }) => {
   return applied(docId);
 };
 
+/** What has been restored or changed since the device saw it in the trash is spared. */
+const erase = async (draft, docId, etag) => {
+  const entry = await draft.byId(docId);
+  if (!isInTrash(entry) || entry.etag !== etag) return skipped(docId);
+  await draft.erase(entry);
+  return applied(docId);
+};
+
 /** Only what the device saw is deleted: a changed note stays, and so does a folder that still holds something. */
-const remove = async (draft, { kind, docId, path, etag, within }) => {
+const remove = async (draft, { kind, docId, path, etag, within, forGood }) => {
+  if (forGood) return erase(draft, docId, etag);
   if (kind === 'folder') {
     const folder = await findFolder(draft, docId, path);
     const isEmpty = folder && (await draft.inside(folder.path)).every((entry) => entry.kind === 'folder');

@@ -21,6 +21,9 @@ export const textsOnServer = async ({ server, vaultId }) => {
   return new Set([...current, ...versions].map(({ bytes }) => bytes.toString()));
 };
 
+const textsOfNote = async ({ db }, id) =>
+  (await db.selectFrom('contents').select('bytes').where('entryId', '=', id).execute()).map(({ bytes }) => `${bytes}`);
+
 /**
  * Watches a request reach the server. A conflict copy needs two texts of which neither was typed from the other, and a
  * live text is replaced only by one that was typed from it. A restore from backup makes two histories, and ends both rules.
@@ -30,12 +33,21 @@ export const watchRequest = async (world, { request }, send) => {
   if (request.method !== 'POST' || !request.url.endsWith(`${world.vaultId}/changes`)) return send();
   const { changes } = JSON.parse(request.payload);
   const before = await Promise.all(changes.map(({ docId }) => readEntry(server.app.db, docId)));
+  const histories = await Promise.all(changes.map(({ docId, forGood }) => forGood && textsOfNote(server.app, docId)));
   const reply = await send();
   if (reply.statusCode !== 200) return reply;
 
   for (const [at, { outcome, docId, originalId }] of parsePage(reply.payload).results.entries()) {
     const { id, op, body: mine } = changes[at];
     const theirs = before[at]?.deletedAt ? undefined : before[at]?.bytes?.toString();
+    if (histories[at]?.length > 0 && !(await readEntry(server.app.db, docId)).etag) {
+      assert(
+        ledger.isCondemned(`${before[at].bytes}`),
+        `erased: no one saw ${quote(`${before[at].bytes}`)} in the trash`,
+      );
+      histories[at].forEach(ledger.excuse);
+      stats.erased = (stats.erased ?? 0) + 1;
+    }
     const isFirst = !world.answered.has(`${id} ${outcome}`);
     world.answered.add(`${id} ${outcome}`);
     if (!isFirst) continue;

@@ -20,6 +20,9 @@ export const createLedger = () => {
     },
     saved: (text) => (of(text).isSaved = true),
     excuse: (text) => (of(text).isExcused = true),
+    /** Someone who saw this text in the trash asked for its note to be erased. */
+    condemn: (text) => Object.assign(of(text), { isCondemned: true, isExcused: true }),
+    isCondemned: (text) => Boolean(of(text).isCondemned),
 
     /** Whether `text` is `ancestor`, or was typed from it over any number of edits. */
     descends,

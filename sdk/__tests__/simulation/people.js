@@ -131,6 +131,14 @@ export const PEOPLE = [
     await vault.restoreNote(note.id);
   }),
 
+  act(1, 'erases', async ({ random, ledger, device, vault, log }) => {
+    const note = device.skewMs === 0 && random.pick(vault.trash().sort(byPath));
+    if (!note) return;
+    log(note.path);
+    ledger.condemn((await vault.readNote(note.id)).body);
+    await vault.eraseNotes([note.id]);
+  }),
+
   act(2, 'resolves', async ({ random, ledger, device, replica, vault, log }) => {
     const conflict = random.pick(replica.conflicts.filter(({ vaultId }) => vaultId === vault.id));
     if (!conflict) return;

@@ -32,7 +32,7 @@ export const trashRoutes = (app) => {
       response: noContent,
     },
     async handler({ vault, params: { entryId } }, reply) {
-      await purge(app.db, vault.id, [entryId]);
+      await purge(app, vault, [entryId]);
       return reply.status(204).send();
     },
   });

@@ -136,6 +136,6 @@ test('erasing a note from the trash leaves none of its sharing behind', async ()
   const counts = async () => (await Promise.all(TABLES.map(rowsOf))).map(({ length }) => length);
   await owner.ok('DELETE', address);
   assert.deepEqual(await counts(), [1, 1, 1, 1, 1, 1]);
-  await purge(server.app.db, vault.id, [note.id]);
+  await purge(server.app, vault, [note.id]);
   assert.deepEqual(await counts(), [0, 0, 0, 0, 0, 0]);
 });

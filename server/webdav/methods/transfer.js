@@ -80,7 +80,7 @@ export const move = async (request, reply, from) => {
     if (foldName(to) !== source.pathKey) await view.locks.release(source.pathKey);
     return { replaced, usedUp: await moveOne(app, view, source, to) };
   });
-  if (usedUp) await purge(app.db, vault.id, [usedUp]);
+  if (usedUp) await purge(app, vault, [usedUp]);
   return reply.status(replaced ? 204 : 201).send();
 };
 

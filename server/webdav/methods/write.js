@@ -88,6 +88,6 @@ export const remove = async (request, reply, path) => {
     return (await finishSave(view, entry)) ?? draft.remove(entry);
   });
   // Editors make and delete such files on every save, which would bury the notes in the trash.
-  if (removed.kind === 'file' && isClutter(path)) await purge(request.server.db, request.vault.id, [removed.id]);
+  if (removed.kind === 'file' && isClutter(path)) await purge(request.server, request.vault, [removed.id]);
   return reply.status(204).send();
 };

@@ -9,6 +9,7 @@ export const common = {
   collapse: 'chevron-down',
   conflict: 'call-split',
   copy: 'content-copy',
+  erase: 'delete-forever-outline',
   export: 'tray-arrow-up',
   file: 'paperclip',
   folder: 'folder-outline',

@@ -35,7 +35,7 @@ export const sync = {
     conflictCaption: 'Compare both texts',
     refused: 'Refused',
     waiting: 'Waiting to be sent',
-    operations: { create: 'New', delete: 'Deleted', move: 'Moved', update: 'Edited' },
+    operations: { create: 'New', delete: 'Deleted', erase: 'Deleted for good', move: 'Moved', update: 'Edited' },
     attempts: (count) => `tried ${countOf(count, 'time')}`,
     exportText: 'Export its text',
     discard: 'Discard this change',

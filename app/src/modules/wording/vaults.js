@@ -91,6 +91,17 @@ export const vaults = {
     restore: 'Restore',
     restoreNamed: (name) => `Restore ${name}`,
     restored: (path) => `Restored to “${path}”.`,
+    erase: 'Delete for good',
+    eraseNamed: (name) => `Delete ${name} for good`,
+    eraseOne: (name) => ({
+      title: `Delete “${name}” for good?`,
+      message: 'It is erased with its history, on the server and on all your devices. This cannot be undone.',
+    }),
+    empty: 'Empty the trash',
+    eraseAll: (count) => ({
+      title: `Delete ${countOf(count, 'item')} for good?`,
+      message: 'They are erased with their history, on the server and on all your devices. This cannot be undone.',
+    }),
   },
 
   importing: {

@@ -3,12 +3,13 @@ import PropTypes from 'prop-types';
 import { useMemo } from 'react';
 
 import { style } from './Trash.style';
-import { Button, EmptyState, Heading, List, LoadingState, Row, Screen, Text } from '../../components';
-import { useToast, useVault } from '../../contexts';
+import { Button, EmptyState, Heading, IconButton, List, LoadingState, Row, Screen, Text } from '../../components';
+import { useDialogs, useToast, useVault } from '../../contexts';
 import { formatDate, GLYPHS, labelOf, WORDS } from '../../modules';
 
 export const Trash = ({ navigation, route }) => {
   const { vaultId } = route.params;
+  const { confirm } = useDialogs();
   const { toast, toastError } = useToast();
   const view = useVault(vaultId);
   const entries = useMemo(() => view.vault.trash(), [view]);
@@ -19,27 +20,50 @@ export const Trash = ({ navigation, route }) => {
       toast(WORDS.trash.restored(path), kind === 'note' ? open : undefined);
     }, toastError);
 
+  const handleErase = async (erased, question) => {
+    if (!(await confirm({ ...question, action: WORDS.trash.erase, danger: true }))) return;
+    await view.vault.eraseNotes(erased.map(({ id }) => id)).catch(toastError);
+  };
+
   const renderEntry = ({ item }) => (
     <Row
       caption={[formatDate(item.deletedAt), folderOf(item.path)].filter(Boolean).join(' · ')}
       icon={item.kind === 'note' ? GLYPHS.note : GLYPHS.file}
       title={labelOf(item)}
       trailing={
-        <Button
-          aria-label={WORDS.trash.restoreNamed(labelOf(item))}
-          onPress={() => handleRestore(item)}
-          small
-          style={style.restore}
-          variant="quiet"
-        >
-          {WORDS.trash.restore}
-        </Button>
+        <>
+          <Button
+            aria-label={WORDS.trash.restoreNamed(labelOf(item))}
+            onPress={() => handleRestore(item)}
+            small
+            style={style.restore}
+            variant="quiet"
+          >
+            {WORDS.trash.restore}
+          </Button>
+          <IconButton
+            icon={GLYPHS.erase}
+            label={WORDS.trash.eraseNamed(labelOf(item))}
+            onPress={() => handleErase([item], WORDS.trash.eraseOne(labelOf(item)))}
+            variant="muted"
+          />
+        </>
       }
     />
   );
 
+  const footer = entries.length > 1 && (
+    <Button
+      onPress={() => handleErase(entries, WORDS.trash.eraseAll(entries.length))}
+      style={style.empty}
+      variant="quiet"
+    >
+      {WORDS.trash.empty}
+    </Button>
+  );
+
   return (
-    <Screen scroll={false}>
+    <Screen footer={footer} scroll={false}>
       <List
         data={entries}
         ListEmptyComponent={

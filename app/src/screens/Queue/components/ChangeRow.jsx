@@ -28,7 +28,7 @@ export const ChangeRow = ({ change }) => {
           onPress: () => (refusal ? replica.retryChange(id) : replica.sync()),
         },
         kind === 'note' &&
-          op !== 'delete' && {
+          !['delete', 'erase'].includes(op) && {
             icon: GLYPHS.note,
             label: WORDS.open,
             onPress: () => navigation.navigate('Editor', { noteId: docId, vaultId }),
