@@ -3,6 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { Migrator } from 'kysely';
 
 const FOLDER = new URL('./migrations/', import.meta.url);
+const UNKNOWN_MIGRATION = /previously executed migration .* is missing/;
 
 /**
  * Applies the numbered migrations. Each gets the column types that differ between the databases: `bytes`, and `key`
@@ -17,5 +18,7 @@ export const migrate = async (db, types) => {
   };
   const getMigrations = async () => Object.fromEntries(await Promise.all((await readdir(FOLDER)).map(load)));
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  if (UNKNOWN_MIGRATION.test(error?.message))
+    throw new Error('its data was written by a newer version of Markdown Vault. Upgrade, or restore a backup.');
   if (error) throw error;
 };
