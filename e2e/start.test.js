@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { eventually, PASSWORD, seedVault, setStage } from './support/index.js';
+import { storedOn } from './support/stored.js';
 import { createInvite } from '../server/accounts/admission.js';
 
 const HOUR_MS = 60 * 60_000;
@@ -120,16 +121,7 @@ test('after signing out, the next account finds nothing of the last one on the d
   await device.signIn(second.account.email, PASSWORD);
   await device.row('Work').waitFor();
 
-  const stored = await device.page.evaluate(async () => {
-    const settled = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const contents = [{ ...localStorage }];
-    for (const { name } of await indexedDB.databases()) {
-      const database = await settled(indexedDB.open(name));
-      for (const store of database.objectStoreNames)
-        contents.push(await settled(database.transaction(store).objectStore(store).getAll()));
-    }
-    return JSON.stringify(contents);
-  });
+  const stored = JSON.stringify(await storedOn(device));
   assert.match(stored, /Work/);
   assert.doesNotMatch(stored, /Private|Secret|Hidden words/);
   await eventually(async () => assert.equal((await first.account.call('GET', '/account')).status, 401));

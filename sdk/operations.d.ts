@@ -455,6 +455,23 @@ export interface Operations {
     body: string;
   }>;
 
+  /** `GET /webhooks/:id`. */
+  getWebhook(
+    input: { id: string },
+    options?: CallOptions,
+  ): Promise<{
+    id: string;
+    ownerId: string;
+    url: string;
+    events: ('document.created' | 'document.updated' | 'document.deleted' | 'document.published')[];
+    active: boolean;
+    /** Failed attempts in a row. At 50 the webhook becomes inactive. */
+    failures: number;
+    /** Events that wait to be sent. */
+    pending: number;
+    createdAt: string;
+  }>;
+
   /** `POST /vaults/:id/import`. Add the contents of a zip, sent as the body. Nothing is overwritten. */
   importVault(
     input: {

@@ -37,6 +37,7 @@ export const operations = {
   getSharedLink: { method: 'GET', path: '/shared/:token/status' },
   getVault: { method: 'GET', path: '/vaults/:id' },
   getVersion: { method: 'GET', path: '/documents/:id/versions/:versionId' },
+  getWebhook: { method: 'GET', path: '/webhooks/:id' },
   importVault: { method: 'POST', path: '/vaults/:id/import' },
   inviteCollaborator: { method: 'POST', path: '/documents/:id/collaborators' },
   listAppPasswords: { method: 'GET', path: '/app-passwords' },

@@ -8,12 +8,20 @@ export const SIGNED_IN = {
   Vaults,
   Account: deferred('Account', () => import('./screens/Account')),
   Conflict: deferred('Conflict', () => import('./screens/Conflict')),
+  DeleteAccount: deferred('DeleteAccount', () => import('./screens/DeleteAccount')),
+  Drive: deferred('Drive', () => import('./screens/Drive')),
+  DriveSetup: deferred('DriveSetup', () => import('./screens/DriveSetup')),
   Editor: deferred('Editor', () => import('./screens/Editor')),
   History: deferred('History', () => import('./screens/History')),
   Integrations: deferred('Integrations', () => import('./screens/Integrations')),
+  Password: deferred('Password', () => import('./screens/Password')),
   Queue: deferred('Queue', () => import('./screens/Queue')),
   Settings: deferred('Settings', () => import('./screens/Settings')),
+  Tokens: deferred('Tokens', () => import('./screens/Tokens')),
   Trash: deferred('Trash', () => import('./screens/Trash')),
+  WebDav: deferred('WebDav', () => import('./screens/WebDav')),
+  Webhook: deferred('Webhook', () => import('./screens/Webhook')),
+  WebhookSetup: deferred('WebhookSetup', () => import('./screens/WebhookSetup')),
 };
 
 export const PUBLIC = {

@@ -50,6 +50,12 @@ export default async (app) => {
     handler: async ({ user, body }, reply) => reply.status(201).send(await createWebhook(app, user.id, body)),
   });
 
+  app.get('/webhooks/:id', {
+    config,
+    schema: { operationId: 'getWebhook', params: params('id'), response: { 200: Webhook } },
+    handler: ({ user, params: { id } }) => ownedWebhook(app.db, user.id, id),
+  });
+
   app.patch('/webhooks/:id', {
     config,
     schema: {

@@ -68,7 +68,7 @@ AppProvider.propTypes = { children: PropTypes.node, renderFailure: PropTypes.fun
 
 /**
  * `theme`, `settings`, `changeSettings(changes)` and `startSession({ server, accessToken, refreshToken, user })`.
- * When signed in, also `session`, `user`, `client`, `replica`, `billing`, `memory`, `setUser(user)` and `signOut()`,
- * which erases the account's notes from this device.
+ * When signed in, also `session`, `user`, `client`, `replica`, `billing`, `memory`, `setUser(user)`, and `signOut()`
+ * and `deleteAccount(password)`, which both erase the account's notes from this device.
  */
 export const useApp = () => useContext(AppContext);

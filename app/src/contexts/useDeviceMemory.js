@@ -44,7 +44,7 @@ export const useDeviceMemory = () => {
       },
       endSession: (session, { expired = false } = {}) => {
         if (!isCurrent(session)) return;
-        if (expired) changeSettings({ expiredEmail: session.user.email });
+        if (expired) changeSettings({ expiredEmail: session.user.email, server: session.server });
         set('session', undefined);
       },
     };

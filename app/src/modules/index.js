@@ -2,6 +2,7 @@ export * from './entries';
 export * from './format';
 export * from './glyphs';
 export * from './messageOf';
+export * from './passwordFault';
 export * from './places';
 export * from './serverAddress';
 export * from './syncNews';

@@ -18,15 +18,17 @@ import { asDriveCall, unreachable } from '../errors.js';
 
 const LISTED_ITEMS = 200_000;
 
+const withoutQuery = (url) => url.split(/[?#]/)[0];
+
 /** The three drives. An adapter and its library load when the first drive of its kind is opened. */
 export const PROVIDERS = {
   driveA: {
     load: () => import('./webdav.js'),
-    addressOf: ({ url }) => url.split(/[?#]/)[0],
+    addressOf: ({ url }) => withoutQuery(url),
   },
   driveB: {
     load: () => import('./s3.js'),
-    addressOf: ({ endpoint, bucket }) => `${new URL(endpoint).origin}/${bucket}`,
+    addressOf: ({ endpoint, bucket }) => `${withoutQuery(endpoint).replace(/\/$/, '')}/${bucket}`,
   },
   driveC: {
     load: () => import('./sftp.js'),

@@ -31,12 +31,21 @@ export const account = {
     password: 'Password',
     passwordMissing: 'Enter your password.',
     passwordRule: `Use at least ${LIMITS.passwordMinLength} characters.`,
-    showPassword: 'Show password',
-    hidePassword: 'Hide password',
+    withProvider: (name) => `Continue with ${name}`,
+    providerBlocked: 'The sign-in window could not be opened. Allow pop-ups, and try again.',
+    providerRefused: (name, reason) => `${name} did not sign you in: ${reason}`,
+    providerSilent: (name) => `${name} did not answer properly. Check your connection and try again.`,
     invite: 'Invite code',
     inviteHint: 'This server asks for a code from whoever runs it.',
     inviteMissing: 'Enter the invite code from whoever runs this server.',
     expired: 'You were signed out. Sign in again to send any changes that are still on this device.',
+    erase: 'Remove my notes from this device',
+    eraseQuestion: (email) => ({
+      title: 'Remove your notes?',
+      message: `This device’s copy of the notes of ${email} is erased, with any changes that it has not sent.`,
+      action: 'Remove notes',
+    }),
+    erased: 'Your notes were removed from this device.',
     server: 'Server',
     managed: 'Managed',
     thisServer: 'This server',
@@ -46,6 +55,58 @@ export const account = {
     addressInvalid: 'Enter your server’s address, such as https://notes.example.com.',
     addressInsecure: 'The address must start with https://, so that your notes are encrypted on the way.',
     noServer: (address) => `No Markdown Vault server answered at ${address}. Check the address and your connection.`,
+  },
+
+  account: {
+    intro: 'Collaborators see your name. Your public profile shows all three, above the notes that you publish.',
+    displayName: 'Display name',
+    handle: 'Handle',
+    handleHint: 'It is part of your profile’s address, so changing it breaks old links.',
+    bio: 'Bio',
+    save: 'Save profile',
+    saved: 'Your profile was saved.',
+    viewProfile: 'View public profile',
+    signInAgainQuestion: {
+      title: 'Show that it is you',
+      message: 'Sign in again, and come back here within ten minutes. Your notes stay on this device meanwhile.',
+      action: 'Sign in again',
+    },
+  },
+
+  password: {
+    change: {
+      title: 'Change password',
+      intro: 'Your other devices will be signed out. App passwords and API tokens keep working.',
+      done: 'Your password was changed, and your other devices were signed out.',
+    },
+    set: {
+      title: 'Set a password',
+      intro:
+        'You sign in through a provider. With a password you can also sign in by e-mail. Your other devices will be signed out.',
+      done: 'Your password was set.',
+    },
+    current: 'Current password',
+    next: 'New password',
+    repeated: 'Repeat new password',
+    differs: 'This is not the same as the new password.',
+    save: 'Save password',
+  },
+
+  deleteAccount: {
+    title: 'Delete account',
+    intro: (email) => `This deletes ${email} for good. It cannot be undone.`,
+    notes: (vaults, notes) => ({
+      title: `${countOf(vaults, 'vault')} and ${countOf(notes, 'note')}`,
+      caption: 'Erased from the server and from this device, with their history and trash.',
+    }),
+    access: {
+      title: 'Every way in',
+      caption: 'Share links, your public profile, app passwords and API tokens stop working at once.',
+    },
+    exportFirst: 'Export a vault first',
+    typeEmail: (email) => `Type ${email} to confirm.`,
+    action: 'Delete my account',
+    done: 'Your account was deleted.',
   },
 
   settings: {
@@ -58,7 +119,6 @@ export const account = {
       pro: (count) => `${countOf(count, 'note')}, with no limit. Search by meaning is on.`,
     },
     account: 'Account and profile',
-    integrations: 'Integrations',
     integrationsCaption: 'WebDAV, drives, webhooks and API tokens',
     data: 'Your data',
     exportCaption: 'Plain Markdown, with unsent changes',

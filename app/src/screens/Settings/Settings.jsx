@@ -2,35 +2,20 @@ import PropTypes from 'prop-types';
 
 import { useSignOut } from './modules/useSignOut';
 import { Heading, Row, Screen, Segments } from '../../components';
-import { useApp, useDialogs, useNoteActions, useReplica, useToast } from '../../contexts';
+import { useApp, useExportChoice, useReplica } from '../../contexts';
 import { GLYPHS, syncNewsOf, totalNotes, WORDS } from '../../modules';
 
 const THEMES = ['system', 'light', 'dark'].map((value) => ({ label: WORDS.settings.themes[value], value }));
 
 export const Settings = ({ navigation }) => {
   const { changeSettings, session, settings, user } = useApp();
-  const { menu } = useDialogs();
-  const { exportVault } = useNoteActions();
-  const { toast } = useToast();
   const conflicts = useReplica((replica) => replica.conflicts);
   const status = useReplica((replica) => replica.status);
   const vaults = useReplica((replica) => replica.vaults);
+  const handleExport = useExportChoice();
   const handleSignOut = useSignOut();
 
   const goTo = (route) => () => navigation.navigate(route);
-
-  const handleExport = () => {
-    if (vaults.length === 0) return toast(WORDS.settings.noVault);
-    if (vaults.length === 1) return exportVault(vaults[0].id);
-    const options = vaults.map(({ id, name, noteCount }) => ({
-      caption: WORDS.vaults.noteCount(noteCount),
-      icon: GLYPHS.vault,
-      label: name,
-      onPress: () => exportVault(id),
-    }));
-
-    return menu({ options, title: WORDS.settings.whichVault });
-  };
 
   return (
     <Screen>
@@ -58,7 +43,7 @@ export const Settings = ({ navigation }) => {
         icon={GLYPHS.integrations}
         onPress={goTo('Integrations')}
         tile
-        title={WORDS.settings.integrations}
+        title={WORDS.integrations.title}
       />
 
       <Heading level={3}>{WORDS.settings.data}</Heading>

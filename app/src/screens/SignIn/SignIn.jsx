@@ -1,15 +1,17 @@
 import { View } from '@satoshi-ltd/nano-design';
-import { useRef, useState } from 'react';
+import { accountFaults } from 'markdown-vault/core/account.js';
+import { useState } from 'react';
 import { Dimensions } from 'react-native';
 
+import { ProviderButton } from './components/ProviderButton';
 import { Sample } from './components/Sample';
 import { ServerChoice } from './components/ServerChoice';
-import { faultsOf } from './modules/faultsOf';
+import { SignedOut } from './components/SignedOut';
 import { useServerChoice } from './modules/useServerChoice';
 import { style } from './SignIn.style';
-import { Banner, Button, Field, IconButton, Screen, Segments, Text } from '../../components';
-import { useApp, useTask } from '../../contexts';
-import { GLYPHS, messageOf, WORDS } from '../../modules';
+import { FormButton, FormField, Screen, Segments, Text } from '../../components';
+import { useApp, useForm } from '../../contexts';
+import { passwordFault, WORDS } from '../../modules';
 import { DeviceService, ServerService } from '../../services';
 
 const ROOM_FOR_SAMPLE = 800;
@@ -23,49 +25,48 @@ export const SignIn = () => {
   // Read once, or the picture would go, and the form jump, when a keyboard shortens the window.
   const [{ height }] = useState(() => Dimensions.get('window'));
   const choice = useServerChoice();
-  const passwordInput = useRef(null);
   const [creating, setCreating] = useState(false);
-  const [revealed, setRevealed] = useState(false);
-  const [form, setForm] = useState({ email: settings.expiredEmail ?? '', inviteCode: '', password: '' });
-  const [faults, setFaults] = useState({});
+  const [uninvited, setUninvited] = useState(false);
+  const asksInvite = (creating || uninvited) && choice.health?.inviteRequired;
 
-  const submit = useTask(async () => {
-    const { health, server } = (await choice.check()) ?? {};
-    const found = faultsOf(form, { creating, inviteRequired: health?.inviteRequired });
-    setFaults(found);
-    if (!server || Object.keys(found).length > 0) return;
-
+  const enter = async (server, operation, details) => {
     const client = ServerService.visit(server);
-    const details = { email: form.email.trim(), password: form.password, timeZone: DeviceService.timeZone() };
-    const invite = health.inviteRequired && { inviteCode: form.inviteCode.trim() };
-    startSession({ ...(await (creating ? client.signUp({ ...details, ...invite }) : client.signIn(details))), server });
+    startSession({ ...(await client[operation]({ ...details, timeZone: DeviceService.timeZone() })), server });
+  };
+
+  const form = useForm({
+    initial: { email: settings.expiredEmail ?? '', inviteCode: '', password: '' },
+    onSubmit: async ({ inviteCode, ...details }) => {
+      const { health, server } = (await choice.check()) ?? {};
+      if (!server) return undefined;
+      if (!creating) return enter(server, 'signIn', details);
+      // Only now is it sure whether this server asks for a code.
+      if (health.inviteRequired && inviteCode.trim() === '') return showInviteFault();
+
+      return enter(server, 'signUp', { ...details, inviteCode });
+    },
+    rules: { email: accountFaults.email, password: creating ? accountFaults.password : passwordFault },
   });
 
-  const refusedField = submit.error?.details?.field;
+  const showInviteFault = (message = WORDS.signIn.inviteMissing) => form.setError('inviteCode', { message });
 
   const handleMode = (value) => {
     setCreating(value);
-    setFaults({});
-    submit.reset();
+    form.clearErrors();
   };
 
-  const field = (name) => ({
-    autoCapitalize: 'none',
-    autoCorrect: false,
-    error: faults[name] ?? (refusedField === name ? submit.error.message : undefined),
-    onChangeText: (text) => {
-      setForm((last) => ({ ...last, [name]: text }));
-      setFaults((last) => ({ ...last, [name]: undefined }));
-      submit.reset();
-    },
-    onSubmitEditing: () => submit.run(),
-    value: form[name],
-  });
+  const handleProof = (proof) =>
+    enter(choice.server, 'signInWithProvider', { ...proof, inviteCode: form.getValues('inviteCode') });
+
+  const handleInviteFault = ({ code, message }) => {
+    setUninvited(true);
+    showInviteFault(code === 'invalid_invite' ? message : undefined);
+  };
 
   return (
     <Screen back={false}>
       <View style={style.form}>
-        {height >= ROOM_FOR_SAMPLE && <Sample />}
+        {height >= ROOM_FOR_SAMPLE && !settings.expiredEmail && <Sample />}
         <View style={style.intro}>
           <Text aria-level={1} bold role="heading" serif size="display">
             {WORDS.signIn.title}
@@ -73,50 +74,47 @@ export const SignIn = () => {
           <Text color="muted">{WORDS.signIn.caption}</Text>
         </View>
 
-        {Boolean(settings.expiredEmail) && (
-          <Banner accent icon={GLYPHS.alert}>
-            {WORDS.signIn.expired}
-          </Banner>
-        )}
+        {Boolean(settings.expiredEmail) && <SignedOut />}
         <Segments label={WORDS.signIn.mode} onChange={handleMode} options={MODES} value={creating} />
-        <Field
-          {...field('email')}
+        <FormField
           autoComplete="email"
-          enterKeyHint="next"
+          form={form}
           inputMode="email"
           label={WORDS.signIn.email}
-          onSubmitEditing={() => passwordInput.current.focus()}
+          name="email"
+          next="password"
         />
-        <Field
-          {...field('password')}
+        <FormField
           autoComplete={creating ? 'new-password' : 'current-password'}
-          enterKeyHint="go"
+          form={form}
           hint={creating ? WORDS.signIn.passwordRule : undefined}
           label={WORDS.signIn.password}
-          ref={passwordInput}
-          secureTextEntry={!revealed}
-          trailing={
-            <IconButton
-              icon={revealed ? GLYPHS.hide : GLYPHS.show}
-              label={revealed ? WORDS.signIn.hidePassword : WORDS.signIn.showPassword}
-              onPress={() => setRevealed(!revealed)}
-              variant="muted"
-            />
-          }
+          name="password"
+          secret
         />
         <ServerChoice choice={choice} />
-        {creating && choice.health?.inviteRequired && (
-          <Field {...field('inviteCode')} hint={WORDS.signIn.inviteHint} label={WORDS.signIn.invite} />
+        {asksInvite && (
+          <FormField
+            autoCapitalize="characters"
+            form={form}
+            hint={WORDS.signIn.inviteHint}
+            label={WORDS.signIn.invite}
+            name="inviteCode"
+          />
         )}
 
-        {submit.error && !(refusedField in form) && (
-          <Text color="error" role="alert" size="caption">
-            {messageOf(submit.error)}
-          </Text>
-        )}
-        <Button busy={submit.busy} onPress={submit.run} style={style.submit}>
+        <FormButton form={form} style={style.submit}>
           {creating ? WORDS.signIn.signUp : WORDS.signIn.signIn}
-        </Button>
+        </FormButton>
+        {choice.health?.provider && (
+          // The key keeps one server's tokens from being offered to the next.
+          <ProviderButton
+            key={choice.server}
+            onInviteFault={handleInviteFault}
+            onProof={handleProof}
+            provider={choice.health.provider}
+          />
+        )}
       </View>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { createAnswers } from './answers';
 import { createAutosave } from './autosave';
 import { createHost } from './host';
 import { createLiveLink } from './liveLink';
-import { rescue } from './rescue';
+import { rescue } from '../../../services';
 
 /** Reads a note for the editor, with any typing that a closed page left behind. */
 export const readForEditing = async (replica, vaultId, noteId) => {

@@ -4,6 +4,8 @@ const keyOf = (noteId) => `mdvault/unsaved/${noteId}`;
 
 /** A closing page does not wait for IndexedDB, so the last second of typing is left in localStorage, which is instant. */
 export const rescue = {
+  clear: () => Object.keys(localStorage).forEach((key) => key.startsWith(keyOf('')) && localStorage.removeItem(key)),
+
   /** `unsaved` gives `{ id, base, body }` or nothing. Returns the function that stops guarding. */
   guard: (unsaved) => {
     const handleUnload = (event) => {

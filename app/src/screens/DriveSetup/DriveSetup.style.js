@@ -1,0 +1,6 @@
+import StyleSheet from 'react-native-extended-stylesheet';
+
+export const style = StyleSheet.create({
+  footer: { borderColor: '$colorRule', borderTopWidth: '$borderWidth', gap: '$spaceS', padding: '$viewOffset' },
+  noFolders: { paddingVertical: '$spaceS' },
+});
