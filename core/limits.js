@@ -2,6 +2,10 @@ const MIB = 1024 * 1024;
 
 export const LIMITS = {
   noteBytes: 5 * MIB,
+  // A note's frontmatter, tags and links travel with every listing of it, and are held in memory.
+  frontmatterLength: 250_000,
+  tagsPerNote: 10_000,
+  linksPerNote: 25_000,
   fileBytes: 50 * MIB,
   importBytes: 2048 * MIB,
   importEntries: 100_000,

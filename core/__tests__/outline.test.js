@@ -87,6 +87,13 @@ test('alias bombs, cycles, deep nesting and bare text are invalid frontmatter', 
   }
 });
 
+test('an outline stays small, whatever the note holds', () => {
+  const many = (count, piece) => Array.from({ length: count }, (_, n) => piece(n)).join('\n');
+  const { tags, links } = outlineNote(many(30_000, (n) => `#t${n} [[n${n}]]`));
+  assert.deepEqual([tags.length, tags.at(-1), links.length, links.at(-1)], [10_000, 't9999', 25_000, 'n24999']);
+  assert.match(readFrontmatter(`---\n${many(30_000, (n) => `key${n}: a`)}\n---\n`).error, /longer than 250000/);
+});
+
 test('a tag after very awkward Markdown is still found', () => {
   for (const piece of ['> # a\nb\n', '![', '[[', '$a ', '<!-- a --> ', '|a', '` `` ']) {
     assert.deepEqual(outlineNote(`[[A]]\n\n${piece.repeat(50_000)} #end`).tags, ['end'], piece);

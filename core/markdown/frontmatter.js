@@ -1,5 +1,7 @@
 import { CORE_SCHEMA, loadAll, realMapTag } from 'js-yaml';
 
+import { LIMITS } from '../limits.js';
+
 const OPENING_FENCE = /^\ufeff?---[ \t]*(?:\r\n?|\n)/;
 const CLOSING_FENCE = /[\r\n](?:---|\.\.\.)[ \t]*(?:\r\n?|\n|$)/g;
 const MAX_DEPTH = 64;
@@ -49,6 +51,8 @@ export const readFrontmatter = (body) => {
   const range = frontmatterRange(body);
   if (!range) return { properties: {} };
   const yaml = body.slice(range.yamlStart, range.yamlEnd);
+  if (yaml.length > LIMITS.frontmatterLength)
+    return { properties: {}, error: `it is longer than ${LIMITS.frontmatterLength} characters` };
   try {
     const documents = loadAll(yaml, OPTIONS);
     const root = documents[0] ?? new Map();

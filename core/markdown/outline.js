@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits.js';
 import { foldName, stemOf } from '../paths.js';
 import { contentStart, readFrontmatter } from './frontmatter.js';
 import { createScanner } from './scan.js';
@@ -50,9 +51,9 @@ export const outlineNote = (body) => {
     title: nameFrom(valuesNamed(properties, /^title$/i)[0]) || null,
     frontmatter: properties,
     frontmatterInvalid: error !== undefined,
-    tags: [...tags],
+    tags: [...tags].slice(0, LIMITS.tagsPerNote),
     aliases: [...new Set(aliases.filter(Boolean))],
-    links: [...links.values()],
+    links: [...links.values()].slice(0, LIMITS.linksPerNote),
   };
   // A substring keeps its whole note in memory, and outlines are held for long. The copy shares nothing.
   return JSON.parse(JSON.stringify(outline));
