@@ -76,7 +76,8 @@ const bracketLimit = (state, silent) => {
   state.env.brackets = (state.env.brackets ?? 0) + 1;
   if (state.env.brackets <= MAX_BRACKETS) return false;
   if (!silent) state.push('text', '', 0).content = state.src.slice(state.pos, state.pos + length);
-  state.pos += length;
+  // A silent call comes from a link that is looking for its end, and would remember every bracket on the way.
+  state.pos = silent ? state.posMax : state.pos + length;
   return true;
 };
 
