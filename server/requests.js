@@ -5,11 +5,18 @@ import addFormats from 'ajv-formats';
 
 import { VaultError } from '../core/errors.js';
 
+// RFC 3339 allows a leap second, which a Date cannot hold. Times are compared as text, so a year has four digits.
+const isTime = (text) => addFormats.get('date-time').validate(text) && new Date(text).getUTCFullYear() <= 9999;
+
+const createValidator = (options) =>
+  addFormats(new Ajv({ useDefaults: true, allowUnionTypes: true, ...options })).addFormat('date-time', isTime);
+
 /** Sets how requests are parsed and validated. */
 export const readRequests = (app) => {
   // A body is never coerced: that would store `{ "body": null }` as an empty note.
-  const exact = addFormats(new Ajv({ useDefaults: true, allowUnionTypes: true, discriminator: true }));
-  const coercing = addFormats(new Ajv({ useDefaults: true, allowUnionTypes: true, coerceTypes: 'array' }));
+  const exact = createValidator({ discriminator: true });
+  // With strict numbers, Ajv reads `1e400` as Infinity and then skips its maximum.
+  const coercing = createValidator({ coerceTypes: 'array', strictNumbers: false });
   app.setValidatorCompiler(({ schema, httpPart }) => (httpPart === 'body' ? exact : coercing).compile(schema));
 
   app.removeAllContentTypeParsers();

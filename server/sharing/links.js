@@ -82,10 +82,6 @@ export const createLinks = (app) => {
 
   return {
     async create(docId, { password, expiresAt, maxViews = null }, serverUrl) {
-      const expiry = expiresAt ? new Date(expiresAt) : null;
-      if (expiry && !(expiry.getUTCFullYear() <= 9999)) {
-        throw new VaultError(400, 'invalid_field', 'That is not a date.', { field: 'expiresAt' });
-      }
       const link = await db
         .insertInto('shareLinks')
         .values({
@@ -93,7 +89,7 @@ export const createLinks = (app) => {
           docId,
           token: randomBytes(TOKEN_BYTES).toString('base64url'),
           passwordHash: password ? await hashPassword(password) : null,
-          expiresAt: expiry && expiry.toISOString(),
+          expiresAt: expiresAt ? new Date(expiresAt).toISOString() : null,
           maxViews,
           failures: '[]',
           signingKey: randomBytes(32).toString('base64url'),
