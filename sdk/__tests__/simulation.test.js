@@ -10,7 +10,7 @@ const COMMAND = join(import.meta.dirname, 'simulation/command.js');
 const SEEDS = 200;
 const SYMPTOMS = {
   'fold-after-send': /false conflict/,
-  'root-first': /lost|stuck|missing from/,
+  'root-first': /lost|stuck|diverged|missing from/,
   'last-write-wins': /overwritten/,
 };
 

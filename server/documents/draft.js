@@ -63,16 +63,19 @@ export const createDraft = ({ trx, vault, actor, now }) => {
       pathKey: foldName(path),
       etag: null,
       size: 0,
+      seq: 0,
+      commitId: '',
+      textSeq: 0,
       published: 0,
       crdtEpoch: null,
       createdAt,
       updatedAt,
       deletedAt: null,
-      ...stamp,
       versionNumber: 0,
       versionedAt: null,
       versionedEtag: null,
       outline: NO_OUTLINE,
+      ...stamp,
     });
   const placement = createPlacement(tree, (path) => add('folder', path));
   const withContents = async (entry) => [entry, ...(entry.kind === 'folder' ? await tree.inside(entry.path) : [])];

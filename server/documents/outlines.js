@@ -3,6 +3,7 @@ import { Piscina } from 'piscina';
 import outlineAll from './outlines.worker.js';
 import { entriesOf, lockVault, withBytes } from './queries.js';
 import { inBatches } from '../database/chunks.js';
+import { prepared } from '../database/prepared.js';
 
 /** The outline of a folder or file, which has nothing to parse. */
 export const NO_OUTLINE = '{}';
@@ -10,6 +11,12 @@ export const NO_OUTLINE = '{}';
 const INLINE_BYTES = 16 * 1024;
 const BATCH_BYTES = 2 * 1024 * 1024;
 const BATCH_NOTES = 500;
+// Parsing waits for a pause in the writes, so that it does not slow an upload. A reader does not wait for that.
+const QUIET_MS = 500;
+
+const storeOutline = prepared((db, id, etag, outline) =>
+  db.updateTable('entries').set({ outline }).where('id', '=', id).where('etag', '=', etag),
+);
 
 let pool;
 const workers = () =>
@@ -41,8 +48,7 @@ export const createOutlines = (app) => {
       await lockVault(trx, notes[0].vaultId);
       for (const [at, note] of notes.entries()) {
         note.outline = outlines[at];
-        const stored = trx.updateTable('entries').set({ outline: note.outline }).where('id', '=', note.id);
-        await stored.where('etag', '=', note.etag).execute();
+        await storeOutline(trx, note.id, note.etag, note.outline);
       }
     });
     return entries;
@@ -56,7 +62,10 @@ export const createOutlines = (app) => {
       .limit(BATCH_NOTES)
       .execute();
     const [batch] = inBatches(sizes, BATCH_BYTES);
-    if (batch) await fill(await withBytes(unparsed(vaultId)).where('seq', '<=', batch.at(-1).seq).execute());
+    const notes = withBytes(
+      unparsed(vaultId).clearSelect().select(['id', 'vaultId', 'entries.etag', 'size', 'outline']),
+    );
+    if (batch) await fill(await notes.where('seq', '<=', batch.at(-1).seq).execute());
     return Boolean(batch);
   };
   const filling = new Map();
@@ -73,7 +82,7 @@ export const createOutlines = (app) => {
   app.jobs.handle('outline', async ({ key }) => (await step(key)) && { againInMs: 0 });
   app.writer.follow(async ({ trx, vault }, changes) => {
     if (!changes.some(({ entry }) => entry.outline === null)) return;
-    await app.jobs.enqueue(trx, [{ kind: 'outline', key: vault.id, ownerId: vault.ownerId }]);
+    await app.jobs.enqueue(trx, [{ kind: 'outline', key: vault.id, ownerId: vault.ownerId, delayMs: QUIET_MS }]);
   });
 
   return {

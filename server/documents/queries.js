@@ -1,4 +1,5 @@
 import { foldName } from '../../core/paths.js';
+import { prepared } from '../database/prepared.js';
 
 export const entriesOf = (db, vaultId) =>
   db.selectFrom('entries').selectAll('entries').where('entries.vaultId', '=', vaultId);
@@ -20,9 +21,12 @@ export const withBytes = (query) =>
     )
     .select('contents.bytes');
 
+const entryWithBytes = prepared((db, id) =>
+  withBytes(db.selectFrom('entries').selectAll('entries')).where('entries.id', '=', id),
+);
+
 /** An entry with its `bytes`, live or not. */
-export const readEntry = (db, id) =>
-  withBytes(db.selectFrom('entries').selectAll('entries')).where('entries.id', '=', id).executeTakeFirst();
+export const readEntry = async (db, id) => (await entryWithBytes(db, id))[0];
 
 /** The bytes of an entry's current text, or of one of its versions. */
 export const readBytes = async (db, entryId, etag) => {
@@ -33,10 +37,15 @@ export const readBytes = async (db, entryId, etag) => {
 /** Takes the vault's row lock, which orders all writes to it, and gives the row. */
 export const lockVault = (trx, vaultId) => lockRow(trx, 'vaults', vaultId);
 
-export const lockRow = (trx, table, id) =>
-  trx
-    .updateTable(table)
-    .set((eb) => ({ createdAt: eb.ref('createdAt') }))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
+const locks = {};
+
+export const lockRow = async (trx, table, id) => {
+  locks[table] ??= prepared((db, key) =>
+    db
+      .updateTable(table)
+      .set((eb) => ({ createdAt: eb.ref('createdAt') }))
+      .where('id', '=', key)
+      .returningAll(),
+  );
+  return (await locks[table](trx, id))[0];
+};

@@ -1,40 +1,36 @@
 import { LIMITS } from '../../core/limits.js';
 import { inChunks } from '../database/chunks.js';
+import { inserter, prepared, preparedForMany } from '../database/prepared.js';
 
-const insert = async (trx, table, rows, onConflict) => {
-  for (const chunk of inChunks(rows)) {
-    const query = trx.insertInto(table).values(chunk);
-    await (onConflict ? query.onConflict(onConflict) : query).execute();
-  }
-};
+const [addEntries, addVersions, addCommits] = ['entries', 'versions', 'commits'].map(inserter);
 
-const storeEntries = async (trx, changed) => {
-  const entries = [...changed.keys()];
-  // Paths are let go first, since one entry may take the place of another.
-  const moved = entries.filter((entry) => changed.get(entry) && changed.get(entry).pathKey !== entry.pathKey);
-  for (const chunk of inChunks(moved.map(({ id }) => id))) {
-    await trx.updateTable('entries').set({ pathKey: null }).where('id', 'in', chunk).execute();
-  }
-  await insert(
-    trx,
-    'entries',
-    entries.filter((entry) => !changed.get(entry)),
-  );
-  const columns = Object.keys(entries[0]).filter((name) => name !== 'id' && name !== 'vaultId');
-  const replace = (eb) => Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)]));
-  await insert(
-    trx,
-    'entries',
-    entries.filter((entry) => changed.get(entry)),
-    (conflict) => conflict.column('id').doUpdateSet(replace),
-  );
-};
+const addContents = preparedForMany((db, rows) =>
+  db
+    .insertInto('contents')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing()),
+);
 
-const dropUnheld = async (trx, entries) => {
-  for (const { id, versionNumber } of entries) {
-    const oldest = versionNumber - LIMITS.versionsPerNote;
-    if (oldest > 0) await trx.deleteFrom('versions').where('docId', '=', id).where('number', '<=', oldest).execute();
-  }
+const freePaths = preparedForMany((db, ids) => db.updateTable('entries').set({ pathKey: null }).where('id', 'in', ids));
+
+/** Setting a column rewrites its index, changed or not, so the columns that are `kept` are left out. */
+const replacer = (...kept) =>
+  preparedForMany((db, rows) => {
+    const columns = Object.keys(rows[0]).filter((name) => !kept.includes(name));
+    const replace = (eb) => Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)]));
+    return db
+      .insertInto('entries')
+      .values(rows)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(replace));
+  });
+const replaceMoved = replacer('id', 'vaultId');
+const replaceInPlace = replacer('id', 'vaultId', 'pathKey');
+
+const dropVersions = prepared((db, docId, last) =>
+  db.deleteFrom('versions').where('docId', '=', docId).where('number', '<=', last),
+);
+
+const dropUnheld = preparedForMany((db, ids) => {
   const holds = (eb, table, column) =>
     eb.exists(
       eb
@@ -43,17 +39,20 @@ const dropUnheld = async (trx, entries) => {
         .whereRef(column, '=', 'contents.entryId')
         .whereRef(`${table}.etag`, '=', 'contents.etag'),
     );
-  for (const chunk of inChunks(entries.map(({ id }) => id))) {
-    await trx
-      .deleteFrom('contents')
-      .where('entryId', 'in', chunk)
-      .where((eb) => eb.not(eb.or([holds(eb, 'entries', 'entries.id'), holds(eb, 'versions', 'versions.docId')])))
-      .execute();
-  }
-};
+  return db
+    .deleteFrom('contents')
+    .where('entryId', 'in', ids)
+    .where((eb) => eb.not(eb.or([holds(eb, 'entries', 'entries.id'), holds(eb, 'versions', 'versions.docId')])));
+});
+
+const setHead = prepared((db, id, seq, commitId, documentCount, updatedAt) =>
+  db.updateTable('vaults').set({ seq, commitId, documentCount, updatedAt }).where('id', '=', id),
+);
+
+const idsOf = (entries) => entries.map(({ id }) => id);
 
 const dropErased = async (trx, entries) => {
-  for (const ids of inChunks(entries.map(({ id }) => id))) {
+  for (const ids of inChunks(idsOf(entries))) {
     await trx.deleteFrom('contents').where('entryId', 'in', ids).execute();
     for (const table of ['versions', 'collaborators', 'liveDocuments', 'shareLinks']) {
       await trx.deleteFrom(table).where('docId', 'in', ids).execute();
@@ -63,25 +62,33 @@ const dropErased = async (trx, entries) => {
 
 /** Stores a draft's changes in few statements, and advances the vault's change feed by one for each entry. */
 export const store = async ({ trx, vault, now }, { changed, versions, contents, notesAdded }, commitId) => {
+  const [added, moved, inPlace] = [[], [], []];
   for (const [entry, before] of changed) {
-    const seq = (vault.seq += 1);
-    Object.assign(entry, { seq, commitId, textSeq: before?.etag === entry.etag ? before.textSeq : seq });
+    entry.seq = vault.seq += 1;
+    entry.commitId = commitId;
+    entry.textSeq = before?.etag === entry.etag ? before.textSeq : entry.seq;
+    (before ? (before.pathKey === entry.pathKey ? inPlace : moved) : added).push(entry);
   }
-  const head = { seq: vault.seq, commitId, documentCount: vault.documentCount + notesAdded, updatedAt: now };
-  Object.assign(vault, head);
+  Object.assign(vault, { commitId, documentCount: vault.documentCount + notesAdded, updatedAt: now });
 
-  await storeEntries(trx, changed);
-  await insert(trx, 'contents', contents, (conflict) => conflict.doNothing());
-  await insert(trx, 'versions', versions);
-  const rewritten = new Set(contents.map(({ entryId }) => entryId));
-  await dropUnheld(
-    trx,
-    [...changed.keys()].filter((entry) => changed.get(entry) && rewritten.has(entry.id)),
-  );
+  // Paths are let go first, since one entry may take the place of another.
+  await freePaths(trx, idsOf(moved));
+  await addEntries(trx, added);
+  await replaceMoved(trx, moved);
+  await replaceInPlace(trx, inPlace);
+  await addContents(trx, contents);
+  await addVersions(trx, versions);
+
+  const withNewText = new Set(contents.map(({ entryId }) => entryId));
+  const rewritten = [...moved, ...inPlace].filter(({ id }) => withNewText.has(id));
+  for (const { id, versionNumber } of rewritten) {
+    if (versionNumber > LIMITS.versionsPerNote) await dropVersions(trx, id, versionNumber - LIMITS.versionsPerNote);
+  }
+  await dropUnheld(trx, idsOf(rewritten));
   await dropErased(
     trx,
-    [...changed.keys()].filter((entry) => entry.kind !== 'folder' && !entry.etag),
+    [...changed.keys()].filter(({ kind, etag }) => kind !== 'folder' && !etag),
   );
-  await trx.insertInto('commits').values({ vaultId: vault.id, seq: vault.seq, id: commitId }).execute();
-  await trx.updateTable('vaults').set(head).where('id', '=', vault.id).execute();
+  await addCommits(trx, [{ vaultId: vault.id, seq: vault.seq, id: commitId }]);
+  await setHead(trx, vault.id, vault.seq, commitId, vault.documentCount, now);
 };

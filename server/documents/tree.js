@@ -1,6 +1,9 @@
 import { entriesOf, inside, liveEntries } from './queries.js';
 import { ancestorsOf, foldName, isInside } from '../../core/paths.js';
-import { inChunks } from '../database/chunks.js';
+import { preparedForMany } from '../database/prepared.js';
+
+const withIds = preparedForMany((db, ids) => db.selectFrom('entries').selectAll().where('id', 'in', ids));
+const atPaths = preparedForMany((db, keys, vaultId) => entriesOf(db, vaultId).where('pathKey', 'in', keys));
 
 /**
  * The entries of one vault as a transaction sees them: read from the database on first use, then changed in memory.
@@ -17,14 +20,13 @@ export const createTree = (trx, vaultId) => {
     if (row.pathKey && row.vaultId === vaultId) paths.set(row.pathKey, row);
   };
 
-  const fetch = async (known, keys, query, column) => {
-    for (const chunk of inChunks([...new Set(keys)].filter((key) => !known.has(key)))) {
-      for (const key of chunk) known.set(key, undefined);
-      (await query.where(column, 'in', chunk).execute()).forEach(adopt);
-    }
+  const fetch = async (known, keys, query) => {
+    const unknown = [...new Set(keys)].filter((key) => !known.has(key));
+    for (const key of unknown) known.set(key, undefined);
+    (await query(trx, unknown, vaultId)).forEach(adopt);
   };
-  const fetchIds = (keys) => fetch(ids, keys, trx.selectFrom('entries').selectAll(), 'id');
-  const fetchPaths = (keys) => fetch(paths, keys, entriesOf(trx, vaultId), 'pathKey');
+  const fetchIds = (keys) => fetch(ids, keys, withIds);
+  const fetchPaths = (keys) => fetch(paths, keys, atPaths);
 
   return {
     changed,

@@ -27,7 +27,7 @@ export const createWriter = (app) => {
     /**
      * Runs `work` on a draft of the vault in one transaction, under the vault's lock, and stores what it changed. If
      * `work` throws, nothing is stored. Prepare content before calling: inside, wait only for the draft and `draft.trx`.
-     * Afterwards the notice `vault` gives `{ vaultId, ownerId, seq, written }`.
+     * Afterwards the notice `vault` gives `{ vaultId, ownerId, seq, written }`, the last a count of entries.
      * @param {Actor} actor
      * @param {(draft: ReturnType<typeof createDraft>['draft']) => Promise<T>} work
      * @param {{ settled?: boolean }} [options] `settled` skips `settle`, for the writes that a settler makes itself
@@ -47,7 +47,7 @@ export const createWriter = (app) => {
         await store(draft, outcome(), newCommitId());
         const changes = [...changed].map(([entry, before]) => ({ entry, before }));
         for (const follow of followers) await follow(draft, changes);
-        notice = { vaultId, ownerId: vault.ownerId, seq: vault.seq, written: true };
+        notice = { vaultId, ownerId: vault.ownerId, seq: vault.seq, written: changed.size };
         return value;
       });
       if (notice) app.notices.publish('vault', notice);

@@ -1,8 +1,27 @@
-import { inChunks } from '../database/chunks.js';
+import { preparedForMany } from '../database/prepared.js';
 
 const POLL_MS = 1000;
 const LEASE_MS = 15_000;
 const LONGEST_BACKOFF_MS = 60 * 60_000;
+
+/** Adds jobs. One that is queued already takes the time that `runAt` gives. */
+const queueing = (runAt) =>
+  preparedForMany((db, rows) => {
+    const merge = (eb) => ({
+      payload: eb.ref('excluded.payload'),
+      runAt: runAt(eb, eb.ref('jobs.runAt'), eb.ref('excluded.runAt')),
+      attempts: 0,
+      generation: eb('jobs.generation', '+', 1),
+    });
+    return db
+      .insertInto('jobs')
+      .values(rows)
+      .onConflict((conflict) => conflict.columns(['kind', 'key']).doUpdateSet(merge));
+  });
+const queueAnew = queueing((_eb, _queued, asked) => asked);
+const queueKeepingEarlier = queueing((eb, queued, asked) =>
+  eb.case().when(queued, '<', asked).then(queued).else(asked).end(),
+);
 
 /**
  * Background work as rows in the job table. A process leases a job while it runs it, so when the process dies the job
@@ -109,23 +128,7 @@ export const createJobs = (app) => {
      * @param {{ kind: string, key: string, ownerId?: string, payload?: object, delayMs?: number }[]} jobs
      */
     async enqueue(trx, jobs, { keepEarlier = false } = {}) {
-      const merge = (eb) => ({
-        payload: eb.ref('excluded.payload'),
-        runAt: keepEarlier
-          ? eb
-              .case()
-              .when(eb('jobs.runAt', '<', eb.ref('excluded.runAt')))
-              .then(eb.ref('jobs.runAt'))
-              .else(eb.ref('excluded.runAt'))
-              .end()
-          : eb.ref('excluded.runAt'),
-        attempts: 0,
-        generation: eb('jobs.generation', '+', 1),
-      });
-      for (const rows of inChunks(jobs.map(toRow))) {
-        const insert = trx.insertInto('jobs').values(rows);
-        await insert.onConflict((conflict) => conflict.columns(['kind', 'key']).doUpdateSet(merge)).execute();
-      }
+      await (keepEarlier ? queueKeepingEarlier : queueAnew)(trx, jobs.map(toRow));
       if (jobs.some(({ delayMs }) => !delayMs)) wake();
     },
 

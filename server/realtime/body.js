@@ -5,6 +5,7 @@ import { compact, liveHeads, lockHead, setHead, updatesOf } from './log.js';
 import { orRefusal } from './members.js';
 import { enterWrite } from './outside.js';
 import { documentAccess } from '../access.js';
+import { prepared } from '../database/prepared.js';
 import { fileContent } from '../documents/content.js';
 import { readEntry } from '../documents/queries.js';
 
@@ -29,6 +30,7 @@ export const queueBody = (app, trx, { docId, ownerId }) =>
 export const followBodies = (app, rooms) => {
   const { db } = app;
   const unsettled = () => liveHeads(db).whereRef('bodySeq', '<', 'liveDocuments.seq');
+  const unsettledIn = prepared((_db, vaultId) => unsettled().where('liveDocuments.vaultId', '=', vaultId));
   const unsettledHead = (docId) => unsettled().where('docId', '=', docId).executeTakeFirst();
 
   /** Whoever typed last, while they may still edit. */
@@ -75,7 +77,7 @@ export const followBodies = (app, rooms) => {
     );
 
   app.writer.onSettle(async (vaultId) => {
-    for (const head of await unsettled().where('liveDocuments.vaultId', '=', vaultId).execute()) await settleNote(head);
+    for (const head of await unsettledIn(db, vaultId)) await settleNote(head);
   });
 
   app.jobs.handle(

@@ -1,4 +1,5 @@
 import { PLANS } from '../../core/limits.js';
+import { prepared } from '../database/prepared.js';
 import { lockVault } from '../documents/queries.js';
 
 export const EMBED_JOB = 'embed';
@@ -27,6 +28,7 @@ export const createBacklog = (app, modelId) => {
       .where('users.deletedAt', 'is', null);
   const wantedVaults = (on) =>
     liveVaults(on).where((eb) => eb.or([eb('plan', 'in', SEMANTIC_PLANS), eb('model', 'is not', null)]));
+  const ifWanted = prepared((on, vaultId) => wantedVaults(on).where('vaults.id', '=', vaultId));
   const notStarted = (eb) => eb.or([eb('model', 'is', null), eb('model', '!=', modelId)]);
 
   const enrol = (trx, vaultId) =>
@@ -49,7 +51,7 @@ export const createBacklog = (app, modelId) => {
 
   app.writer.follow(async ({ trx, vault }, changes) => {
     const notes = changes.filter(({ entry, before }) => entry.kind === 'note' || before?.kind === 'note');
-    const wanted = notes.length > 0 && (await wantedVaults(trx).where('vaults.id', '=', vault.id).executeTakeFirst());
+    const wanted = notes.length > 0 && (await ifWanted(trx, vault.id))[0];
     if (!wanted) return;
     const started = wanted.model === modelId;
     if (!started) await enrol(trx, vault.id);

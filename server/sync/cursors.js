@@ -1,15 +1,27 @@
+import { sql } from 'kysely';
+
 import { VaultError } from '../../core/errors.js';
 import { runOf, seqOf } from '../../core/feed.js';
+import { prepared } from '../database/prepared.js';
 
 export const cursorSchema = { type: 'string', pattern: '^(\\d{1,15}\\.[0-9a-f]{16})?$' };
 
 /** The cursor of a vault's head, or of the place just after an entry. */
 export const cursorOf = ({ seq, commitId }) => `${seq}.${commitId}`;
 
+const commitAt = prepared((db, vaultId, seq) =>
+  db
+    .selectFrom('commits')
+    .select('id')
+    .where('vaultId', '=', vaultId)
+    .where('seq', '>=', seq)
+    .orderBy('seq')
+    .limit(sql.lit(1)),
+);
+
 const isKnown = async (db, vault, cursor) => {
   if (!cursor || cursor === cursorOf(vault)) return true;
-  const commits = db.selectFrom('commits').select(['id']).where('vaultId', '=', vault.id);
-  const commit = await commits.where('seq', '>=', seqOf(cursor)).orderBy('seq').limit(1).executeTakeFirst();
+  const [commit] = await commitAt(db, vault.id, seqOf(cursor));
   return Boolean(commit) && cursor.endsWith(`.${commit.id}`);
 };
 

@@ -1,53 +1,85 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import { cursorOf } from './cursors.js';
 import { seqOf } from '../../core/feed.js';
 import { inBatches } from '../database/chunks.js';
+import { prepared } from '../database/prepared.js';
 import { documentOf, summaryOf } from '../documents/present.js';
 import { entriesOf } from '../documents/queries.js';
 
 const PAGE_BYTES = 2 * 1024 * 1024;
 const PAGE_ENTRIES = 1000;
 
-/**
- * The entries that changed after `cursor`, oldest first, up to a page's worth of bytes.
- * @param {object} request
- * @param {number} [request.have] the device holds every text up to this counter, so those are left out
- * @param {[number, number]} [request.own] so are the texts after the first counter and up to the second: it sent them
- * @param {boolean} [request.withTrash] deleted notes bring their text too
- */
-export const readPage = async (app, vaultId, { cursor = '', have = 0, own = [0, 0], withTrash = false }) => {
-  const needsText = (eb) =>
-    eb.and([
+const ROW_COLUMNS = 'id kind path size updatedAt seq commitId textSeq etag deletedAt published crdtEpoch'.split(' ');
+
+/** The two queries of a page. Devices get only the columns of a row, and the texts in the trash too. */
+const queriesFor = (isDevice) => {
+  const ifTextIsNeeded = (eb, [have, ownFrom, ownTo], value) => {
+    const isNeeded = eb.and([
       eb('kind', '=', 'note'),
       eb('textSeq', '>', have),
-      eb.or([eb('textSeq', '<=', own[0]), eb('textSeq', '>', own[1])]),
-      ...(withTrash ? [] : [eb('deletedAt', 'is', null)]),
+      eb.or([eb('textSeq', '<=', ownFrom), eb('textSeq', '>', ownTo)]),
+      ...(isDevice ? [] : [eb('deletedAt', 'is', null)]),
     ]);
+    return eb.case().when(isNeeded).then(value).end();
+  };
   const text = (eb) =>
     eb
       .selectFrom('contents')
       .select('bytes')
       .whereRef('entryId', '=', 'entries.id')
       .whereRef('contents.etag', '=', 'entries.etag');
-  const changed = entriesOf(app.db, vaultId).where('seq', '>', seqOf(cursor)).orderBy('seq');
+  const changed = (db, vaultId, after) => entriesOf(db, vaultId).where('seq', '>', after).orderBy('seq');
 
-  const sizes = await changed
-    .clearSelect()
-    .select((eb) => eb.case().when(needsText(eb)).then(eb.ref('size')).else(0).end().as('size'))
-    .limit(PAGE_ENTRIES)
-    .execute();
+  return {
+    sizes: prepared((db, vaultId, after, have, ownFrom, ownTo) =>
+      changed(db, vaultId, after)
+        .clearSelect()
+        .select((eb) => ['seq', ifTextIsNeeded(eb, [have, ownFrom, ownTo], eb.ref('size')).as('size')])
+        // SQLite plans a statement anew whenever its limit is bound.
+        .limit(sql.lit(PAGE_ENTRIES)),
+    ),
+    entries: prepared((db, vaultId, after, have, ownFrom, ownTo, last) =>
+      changed(db, vaultId, after)
+        .$if(isDevice, (query) =>
+          query
+            .clearSelect()
+            .select((eb) => [
+              ...ROW_COLUMNS,
+              ifTextIsNeeded(eb, [have, ownFrom, ownTo], eb.ref('outline')).as('outline'),
+            ]),
+        )
+        .select((eb) => ifTextIsNeeded(eb, [have, ownFrom, ownTo], text(eb)).as('bytes'))
+        .where('seq', '<=', last)
+        .limit(sql.lit(PAGE_ENTRIES)),
+    ),
+  };
+};
+const [FOR_DEVICES, FOR_OTHERS] = [true, false].map(queriesFor);
+
+/**
+ * The entries that changed after `cursor`, oldest first, up to a page's worth of bytes.
+ * @param {object} request
+ * @param {number} [request.have] the device holds every text up to this counter, so those are left out
+ * @param {[number, number]} [request.own] so are the texts after the first counter and up to the second: it sent them
+ * @param {boolean} [request.isDevice] the page is for `asFeed`, not `asJson`
+ */
+export const readPage = async (app, vaultId, { cursor = '', have = 0, own = [0, 0], isDevice = false }) => {
+  const queries = isDevice ? FOR_DEVICES : FOR_OTHERS;
+  const values = [vaultId, seqOf(cursor), have, ...own];
+  const sizes = await queries.sizes(app.db, ...values);
   if (sizes.length === 0) return { entries: [], cursor, more: false };
 
-  // One statement reads entries and texts, so they agree whatever is written meanwhile.
+  // One statement reads entries and texts, so they agree whatever is written meanwhile. A last page has no upper bound:
+  // it must also hold an entry that has moved on since its size was read.
   const [fitting, overflow] = inBatches(sizes, PAGE_BYTES);
-  const limit = overflow ? fitting.length : PAGE_ENTRIES;
-  const entries = await changed
-    .select((eb) => eb.case().when(needsText(eb)).then(text(eb)).end().as('bytes'))
-    .limit(limit)
-    .execute();
-  await app.outlines.fill(entries.filter(({ bytes }) => bytes));
-  return { entries, cursor: entries.length ? cursorOf(entries.at(-1)) : cursor, more: entries.length === limit };
+  const entries = await queries.entries(app.db, ...values, overflow ? fitting.at(-1).seq : Number.MAX_SAFE_INTEGER);
+  const unparsed = entries.filter(({ bytes, outline }) => bytes && !outline);
+  await app.outlines.fill(unparsed.map((entry) => Object.assign(entry, { vaultId })));
+  const more = Boolean(overflow) || entries.length === PAGE_ENTRIES;
+  return { entries, cursor: entries.length ? cursorOf(entries.at(-1)) : cursor, more };
 };
 
 /** A page as the public API gives it: a changed note is a Document, and a deleted entry has `deletedAt`. */

@@ -2,10 +2,15 @@ import plugin from 'fastify-plugin';
 
 import { cursorOf } from './cursors.js';
 import { createNudges } from './nudges.js';
+import { prepared } from '../database/prepared.js';
 
 const DAY_MS = 24 * 60 * 60_000;
 // A later retry is still harmless in most cases, since equal text is no conflict.
 const RECEIPT_MS = 60 * DAY_MS;
+
+const vaultsOf = prepared((db, userId) =>
+  db.selectFrom('vaults').selectAll().where('ownerId', '=', userId).orderBy('createdAt'),
+);
 
 export default plugin(
   async (app) => {
@@ -21,12 +26,7 @@ export default plugin(
       nudgeUser: (userId) => app.notices.publish('heads', { userId }),
 
       async headsOf({ id: userId, plan }) {
-        const vaults = await app.db
-          .selectFrom('vaults')
-          .selectAll()
-          .where('ownerId', '=', userId)
-          .orderBy('createdAt')
-          .execute();
+        const vaults = await vaultsOf(app.db, userId);
         return {
           vaults: vaults.filter(({ deletedAt }) => !deletedAt).map((vault) => ({ ...vault, cursor: cursorOf(vault) })),
           deleted: vaults.filter(({ deletedAt }) => deletedAt).map(({ id }) => id),

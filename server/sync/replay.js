@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import { checkCursor } from './cursors.js';
 import { RULES } from './rules.js';
 import { VaultError } from '../../core/errors.js';
-import { inChunks } from '../database/chunks.js';
+import { inserter, preparedForMany } from '../database/prepared.js';
 import { noteContent } from '../documents/content.js';
 
 // A few saves are parsed before they are acknowledged; a bulk upload is parsed behind.
@@ -14,28 +14,30 @@ const refusalOf = (error) => {
   return { outcome: 'refused', code: error.code, message: error.message };
 };
 
-const prepare = ({ body, ...change }) => {
-  const { id, docId, op, kind, path, from = path, etag, since, within, isCopy, forGood } = change;
+const prepare = (change) => {
+  const { id, docId, op, kind, path, from = path, etag, since, within, isCopy, forGood, updatedAt, body } = change;
   try {
     const content = kind === 'note' && (body !== undefined || op === 'create') ? noteContent(body ?? '') : undefined;
     const payload = JSON.stringify([docId, op, kind, path, from, etag, since, within, isCopy, forGood, content?.etag]);
-    return { ...change, from, content, digest: hash('sha256', payload, 'base64url'), refusal: undefined };
+    const digest = hash('sha256', payload, 'base64url');
+    return { id, docId, op, kind, path, from, etag, since, within, isCopy, forGood, updatedAt, content, digest };
   } catch (error) {
     return { id, refusal: refusalOf(error) };
   }
 };
 
-const readReceipts = async ({ trx, vault }, changes) => {
-  const receipts = new Map();
-  for (const ids of inChunks(changes.map(({ id }) => id))) {
-    const query = trx.selectFrom('receipts').select(['id', 'digest', 'result']).where('vaultId', '=', vault.id);
-    for (const receipt of await query.where('id', 'in', ids).execute()) receipts.set(receipt.id, receipt);
-  }
-  return receipts;
-};
+const addReceipts = inserter('receipts');
+const readReceipts = preparedForMany((db, ids, vaultId) =>
+  db.selectFrom('receipts').select(['id', 'digest', 'result']).where('vaultId', '=', vaultId).where('id', 'in', ids),
+);
 
 const applyAll = async (draft, changes) => {
-  const receipts = await readReceipts(draft, changes);
+  const known = await readReceipts(
+    draft.trx,
+    changes.map(({ id }) => id),
+    draft.vault.id,
+  );
+  const receipts = new Map(known.map((receipt) => [receipt.id, receipt]));
   const issued = [];
   const wellFormed = changes.filter(({ refusal }) => !refusal);
   const placed = wellFormed.filter(({ op }) => op === 'create');
@@ -55,7 +57,7 @@ const applyAll = async (draft, changes) => {
   const results = [];
   for (const change of changes)
     results.push({ id: change.id, ...(change.refusal ?? (await apply(change).catch(refusalOf))) });
-  for (const chunk of inChunks(issued)) await draft.trx.insertInto('receipts').values(chunk).execute();
+  await addReceipts(draft.trx, issued);
   return results;
 };
 

@@ -51,7 +51,7 @@ export default async (app) => {
   const sendPage = async ({ headers, vault }, reply, { cursor: after, have, own, results }) => {
     reply.headers({ 'cache-control': 'no-store', vary: 'accept' });
     if (headers.accept !== FEED_TYPE) return { ...asJson(await readPage(app, vault.id, { cursor: after })), results };
-    const found = await readPage(app, vault.id, { cursor: after, have, own, withTrash: true });
+    const found = await readPage(app, vault.id, { cursor: after, have, own, isDevice: true });
     return reply.type(`${FEED_TYPE}; charset=utf-8`).send(asFeed({ ...found, results }));
   };
 

@@ -1,6 +1,11 @@
 import { v7 as uuid } from 'uuid';
 
 import { inChunks } from '../database/chunks.js';
+import { prepared } from '../database/prepared.js';
+
+const activeWebhooks = prepared((db, ownerId) =>
+  db.selectFrom('webhooks').select(['id', 'ownerId', 'events']).where('ownerId', '=', ownerId).where('active', '=', 1),
+);
 
 const eventsOf = ({ entry, before }) => {
   const wasLive = Boolean(before) && !before.deletedAt;
@@ -19,12 +24,7 @@ export const wakeWebhook = (app, trx, { id, ownerId }) =>
 
 /** Queues a write's events in its own transaction, so that exactly the stored changes are announced. */
 export const queueEvents = async (app, { trx, vault, now }, changes) => {
-  const webhooks = await trx
-    .selectFrom('webhooks')
-    .select(['id', 'ownerId', 'events'])
-    .where('ownerId', '=', vault.ownerId)
-    .where('active', '=', 1)
-    .execute();
+  const webhooks = await activeWebhooks(trx, vault.ownerId);
 
   for (const webhook of webhooks) {
     const wanted = JSON.parse(webhook.events);
