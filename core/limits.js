@@ -15,6 +15,7 @@ export const LIMITS = {
   vaultNameLength: 80,
   passwordMinLength: 8,
   passwordMaxLength: 256,
+  linkViews: 1_000_000_000,
   versionsPerNote: 100,
   trashDays: 30,
 };

@@ -414,6 +414,9 @@ export interface Operations {
     documents: { id: string; title: string; updatedAt: string; url: string }[];
   }>;
 
+  /** `GET /documents/:id/published`. Whether a document is on your profile, and its address there. */
+  getPublished(input: { id: string }, options?: CallOptions): Promise<{ published: boolean; url: string }>;
+
   /** `GET /profiles/:handle/documents/:id`. */
   getPublishedDocument(
     input: { handle: string; id: string },
@@ -433,8 +436,11 @@ export interface Operations {
     options?: CallOptions,
   ): Promise<{ docId: string; title: string; path: string; score: number }[]>;
 
-  /** `GET /shared/:token/status`. Whether a share link can be opened and wants a password. It spends no view. */
-  getSharedLink(input: { token: string }, options?: CallOptions): Promise<{ passwordRequired: boolean }>;
+  /** `GET /shared/:token/status`. Whether a share link can be opened, wants a password and has a view limit. It spends no view. */
+  getSharedLink(
+    input: { token: string },
+    options?: CallOptions,
+  ): Promise<{ passwordRequired: boolean; viewsLimited: boolean }>;
 
   /** `GET /vaults/:id`. */
   getVault(input: { id: string }, options?: CallOptions): Promise<Vault>;

@@ -32,6 +32,7 @@ export const operations = {
   getHealth: { method: 'GET', path: '/health' },
   getIndexStatus: { method: 'GET', path: '/vaults/:id/index' },
   getProfile: { method: 'GET', path: '/profiles/:handle' },
+  getPublished: { method: 'GET', path: '/documents/:id/published' },
   getPublishedDocument: { method: 'GET', path: '/profiles/:handle/documents/:id' },
   getRelatedDocuments: { method: 'GET', path: '/documents/:id/related' },
   getSharedLink: { method: 'GET', path: '/shared/:token/status' },

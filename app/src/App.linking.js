@@ -37,7 +37,12 @@ const config = {
 
 const launchPath = () => appPathOf(getLinkingURL() ?? '', BASE);
 
-const pathOf = (state) => getPathFromState(settledPlace(state), config);
+// The stack also asks for the address of the route under the top one, by itself, and that may be a sheet.
+const pathOf = (state) => {
+  const place = settledPlace(state);
+
+  return place.routes.length > 0 ? getPathFromState(place, config) : '/';
+};
 
 /** Addresses of pages on the web, and links that open the phone app. Going back from one leads to `home`. */
 export const linkingFor = (home) => ({

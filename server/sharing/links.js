@@ -111,7 +111,10 @@ export const createLinks = (app) => {
     },
 
     /** What can be said of a link without spending a view. */
-    status: async (token) => ({ passwordRequired: requireOpen((await find(token)).link).passwordHash !== null }),
+    async status(token) {
+      const { passwordHash, maxViews } = requireOpen((await find(token)).link);
+      return { passwordRequired: passwordHash !== null, viewsLimited: maxViews !== null };
+    },
 
     /** Spends a view and gives the note. Its images are addressed below `base`, with a pass that lasts an hour. */
     async open(token, password, base) {

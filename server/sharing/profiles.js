@@ -7,6 +7,11 @@ export const profileAddress = (base, handle, docId) => `${base}/@${handle}${docI
 const published = (db, user) =>
   standingNotes(db).where('vaults.ownerId', '=', user.id).where('entries.published', '=', 1);
 
+const publishedNote = (db, user, id) =>
+  published(db, user).select(['entries.id', 'entries.vaultId']).where('entries.id', '=', id).executeTakeFirst();
+
+export const isPublished = async (db, user, id) => Boolean(await publishedNote(db, user, id));
+
 const userByHandle = async (db, handle) => {
   const user = await liveUsers(db).where('handle', '=', handle.toLowerCase()).executeTakeFirst();
   if (!user) throw notFound('profile');
@@ -16,8 +21,7 @@ const userByHandle = async (db, handle) => {
 /** A note that is published on this profile, and its author. */
 export const findPublished = async (db, { handle, id }) => {
   const user = await userByHandle(db, handle);
-  const notes = published(db, user).select(['entries.id', 'entries.vaultId']);
-  const note = await notes.where('entries.id', '=', id).executeTakeFirst();
+  const note = await publishedNote(db, user, id);
   if (!note) throw notFound('published note');
   return { note, author: { handle: user.handle, displayName: user.displayName } };
 };

@@ -1,3 +1,4 @@
+export * from './Article';
 export * from './Awaited';
 export * from './Banner';
 export * from './Boundary';

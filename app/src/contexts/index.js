@@ -14,5 +14,6 @@ export * from './useServerVaults';
 export * from './useSyncNews';
 export * from './useTask';
 export * from './useVaultChoice';
+export * from './useVisit';
 export * from './useWatchedLoad';
 export * from './useWide';

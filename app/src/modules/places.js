@@ -1,5 +1,5 @@
 const ORIGIN = /^https?:\/\/[^/]+|^mdvault:\/(?=\/)/;
-const SERVER_PAGE = /^(https?:\/\/[^?#]+?)\/(?:shared\/([\w-]+)|@([\w-]+))\/?(?:[?#].*)?$/;
+const SERVER_PAGE = /^(https?:\/\/[^?#]+?)\/(?:shared\/([\w-]+)|@([\w-]+)(?:\/([\w-]+))?)\/?(?:[?#].*)?$/;
 
 /** Routes that only make sense while whoever opened them is still waiting. */
 const PASSING_ROUTES = new Set(['Confirm', 'Import', 'Menu', 'Move', 'Prompt', 'Share', 'Upgrade']);
@@ -29,8 +29,10 @@ export const appPathOf = (link, base = '') => {
   const path = link.replace(ORIGIN, '');
   if (base && `${path.split('?')[0]}/`.startsWith(`${base}/`)) return rooted(path.slice(base.length));
 
-  const [, server, shareToken, handle] = SERVER_PAGE.exec(link) ?? [];
+  const [, server, shareToken, handle, docId] = SERVER_PAGE.exec(link) ?? [];
   if (!server) return rooted(path);
 
-  return `/${shareToken ? `shared/${shareToken}` : `profile/${handle}`}?server=${encodeURIComponent(server)}`;
+  const page = shareToken ? `shared/${shareToken}` : `profile/${handle}`;
+
+  return `/${page}?${docId ? `docId=${docId}&` : ''}server=${encodeURIComponent(server)}`;
 };

@@ -55,10 +55,15 @@ export const watchRequest = async (world, { request }, send) => {
     if (world.restores > 0 || !ledger.isKnown(mine) || before[at]?.crdtEpoch) continue;
 
     if (outcome === 'conflict') {
-      assert(world.writers.length > 1, `false conflict: only one device writes, yet ${quote(mine)} became a copy`);
+      const hasGuests = world.devices.some(({ user }) => user !== world.owner);
+      assert(
+        world.writers.length > 1 || hasGuests,
+        `false conflict: only one device writes, yet ${quote(mine)} became a copy`,
+      );
       if (op === 'create' && originalId !== changes[at].docId) continue;
-      const isConcurrent =
-        !ledger.descends(mine, theirs) && (!ledger.descends(theirs, mine) || !ledger.hasOneAuthor(mine));
+      // A text that two devices typed alike is not one that either got from the other.
+      const builtOn = (text, earlier) => ledger.descends(text, earlier) && ledger.hasOneAuthor(earlier);
+      const isConcurrent = mine !== theirs && !builtOn(mine, theirs) && !builtOn(theirs, mine);
       assert(isConcurrent, `false conflict: ${quote(mine)} became a copy beside ${quote(theirs)}`);
     } else if (theirs !== undefined && ledger.isKnown(theirs)) {
       const now = (await readEntry(server.app.db, docId ?? before[at].id)).bytes.toString();

@@ -44,7 +44,10 @@ test('a link preview spends no view and learns nothing of the note', async () =>
     assert.equal(page.status, 200);
     assert.doesNotMatch(String(page.bytes), /Secret|Plan/);
   }
-  assert.deepEqual((await server.call('GET', `/shared/${made.token}/status`)).body, { passwordRequired: false });
+  assert.deepEqual((await server.call('GET', `/shared/${made.token}/status`)).body, {
+    passwordRequired: false,
+    viewsLimited: true,
+  });
   assert.equal((await server.call('POST', `/shared/${made.token}`)).status, 200);
 });
 

@@ -22,6 +22,7 @@ test('a published note is listed on its owner’s profile until it is unpublishe
 
   const { url } = await publish();
   assert.equal((await owner.ok('GET', address)).published, true);
+  assert.deepEqual(await owner.ok('GET', `${address}/published`), { published: true, url });
   assert.deepEqual((await server.call('GET', `/profiles/${handle.toUpperCase()}`)).body, {
     handle,
     displayName,
@@ -36,6 +37,7 @@ test('a published note is listed on its owner’s profile until it is unpublishe
   assert.doesNotMatch((await page(profile)).html + html, /Diary|Private|example\.com/);
 
   await publish(false);
+  assert.equal((await owner.ok('GET', `${address}/published`)).published, false);
   assert.equal((await page(url)).status, 404);
   assert.doesNotMatch((await page(profile)).html, /Plan/);
 });

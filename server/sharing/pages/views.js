@@ -42,13 +42,14 @@ const passwordField = (refusal) => markup`
   ${refusal && markup`<p id="problem" class="problem" role="alert">${refusal.message}</p>`}`;
 
 /** What a share link shows until the reader asks for the note. @returns {View} */
-export const gatePage = ({ token, passwordRequired, refusal }) => ({
+export const gatePage = ({ token, passwordRequired, viewsLimited, refusal }) => ({
   title: 'Shared note',
   status: refusal?.status,
   appPath: `shared/${token}`,
   main: (base) => markup`<form class="notice" method="post" action="${base}/shared/${token}">
   <h1>A note was shared with you</h1>
   <p>${passwordRequired ? 'Enter the password that came with the link.' : 'You need no account to read it.'}</p>
+  ${viewsLimited && markup`<p>This link can be opened only a set number of times.</p>`}
   ${passwordRequired && passwordField(refusal)}
   <button class="pill accent">Open note</button>
 </form>`,

@@ -3,7 +3,6 @@ import { array, boolean, dateTime, integer, noContent, nullable, object, params,
 import { isForm, publicPage, sendPage } from '../pages/send.js';
 import { gatePage, notePage } from '../pages/views.js';
 
-const MAX_VIEWS = 1_000_000_000;
 const OPEN_REQUEST_BYTES = 8 * 1024;
 
 const password = { type: ['string', 'null'], maxLength: LIMITS.passwordMaxLength };
@@ -35,7 +34,11 @@ const ownerRoutes = (app) => {
       params: params('id'),
       body: object(
         {},
-        { password, expiresAt: nullable(dateTime), maxViews: { ...nullable(integer), minimum: 1, maximum: MAX_VIEWS } },
+        {
+          password,
+          expiresAt: nullable(dateTime),
+          maxViews: { ...nullable(integer), minimum: 1, maximum: LIMITS.linkViews },
+        },
       ),
       response: { 201: ShareLink },
     },
@@ -69,9 +72,9 @@ const viewerRoutes = async (app) => {
     config: { access: 'public' },
     schema: {
       operationId: 'getSharedLink',
-      summary: 'Whether a share link can be opened and wants a password. It spends no view.',
+      summary: 'Whether a share link can be opened, wants a password and has a view limit. It spends no view.',
       params: params('token'),
-      response: { 200: object({ passwordRequired: boolean }) },
+      response: { 200: object({ passwordRequired: boolean, viewsLimited: boolean }) },
     },
     handler: (request) => app.links.status(request.params.token),
   });

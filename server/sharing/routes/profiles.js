@@ -1,13 +1,28 @@
 import { array, boolean, nullable, object, params, string } from '../../schemas.js';
 import { publicPage, sendPage } from '../pages/send.js';
 import { notePage, profilePage } from '../pages/views.js';
-import { findPublished, profileAddress, readProfile, readPublished } from '../profiles.js';
+import { findPublished, isPublished, profileAddress, readProfile, readPublished } from '../profiles.js';
 
+const Publication = object({ published: boolean, url: string });
 const author = { handle: string, displayName: string };
 const listed = { id: string, title: string, updatedAt: string, url: string };
 
 export const profileRoutes = (app) => {
   const { basePath } = app.settings;
+
+  app.get('/documents/:id/published', {
+    config: { access: 'document:own' },
+    schema: {
+      operationId: 'getPublished',
+      summary: 'Whether a document is on your profile, and its address there.',
+      params: params('id'),
+      response: { 200: Publication },
+    },
+    handler: async ({ user, serverUrl, params: { id } }) => ({
+      published: await isPublished(app.db, user, id),
+      url: profileAddress(serverUrl, user.handle, id),
+    }),
+  });
 
   app.put('/documents/:id/published', {
     config: { access: 'document:own' },
@@ -16,7 +31,7 @@ export const profileRoutes = (app) => {
       summary: 'Publish a document on your profile, or take it off.',
       params: params('id'),
       body: object({ published: boolean }),
-      response: { 200: object({ published: boolean, url: string }) },
+      response: { 200: Publication },
     },
     async handler({ actor, access, user, serverUrl, params: { id }, body: { published } }) {
       await app.writer.write(actor, access.vaultId, async (draft) =>

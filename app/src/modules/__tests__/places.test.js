@@ -8,6 +8,7 @@ test.each([
   ['/app/vaults/7?tag=a', '/vaults/7?tag=a'],
   ['https://notes.example.com/shared/abc_-9', '/shared/abc_-9?server=https%3A%2F%2Fnotes.example.com'],
   ['https://example.com:8443/vault/@fern/', '/profile/fern?server=https%3A%2F%2Fexample.com%3A8443%2Fvault'],
+  ['https://example.com/@fern/1-2', '/profile/fern?docId=1-2&server=https%3A%2F%2Fexample.com'],
   ['https://notes.example.com/app/shared/abc?server=x', '/shared/abc?server=x'],
 ])('the link "%s" opens %s', (link, path) => {
   expect(appPathOf(link, '/app')).toBe(path);

@@ -1,3 +1,12 @@
-import { Screen } from '../../components';
+import PropTypes from 'prop-types';
 
-export const SharedLink = () => <Screen title="SharedLink" />;
+import { Visit } from './components/Visit';
+
+/** A second link arrives as new parameters of this screen, and starts it afresh. */
+export const SharedLink = ({ route }) => {
+  const { server, token } = route.params;
+
+  return <Visit key={`${server} ${token}`} server={server} token={token} />;
+};
+
+SharedLink.propTypes = { route: PropTypes.object.isRequired };

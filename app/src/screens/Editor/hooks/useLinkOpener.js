@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
 import { nameOf } from 'markdown-vault/core';
 import { SHARED } from 'markdown-vault/sdk';
 
 import { useApp, useNoteActions, useToast } from '../../../contexts';
 import { WORDS } from '../../../modules';
+import { DeviceService } from '../../../services';
 import { newNotePath } from '../modules/newNotePath';
-
-const SAFE_ADDRESS = /^(?:https?:|mailto:|tel:)/i;
 
 /** What a tap on a link in the note `entry` does. Notes open in the mode that this one is in. */
 export const useLinkOpener = ({ entry, onJump, preview, vaultId }) => {
@@ -38,10 +36,7 @@ export const useLinkOpener = ({ entry, onJump, preview, vaultId }) => {
     openNote,
     openLink: (link) => follow(link).catch(toastError),
 
-    openAddress: ({ url }) => {
-      const address = url.replace(/^\/\//, 'https://');
-      if (SAFE_ADDRESS.test(address)) openURL(address).catch(toastError);
-    },
+    openAddress: ({ url }) => DeviceService.openAddress(url).catch(toastError),
 
     openTag: ({ tag }) => {
       if (vaultId !== SHARED) navigation.push('Vault', { params: { tag }, screen: 'Notes', vaultId });

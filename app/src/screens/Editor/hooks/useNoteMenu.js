@@ -56,7 +56,8 @@ export const useNoteMenu = ({ entry, isOwn, onFind, session, vaultId }) => {
       { icon: GLYPHS.move, label: WORDS.editor.move, onPress: actions.move },
       { danger: true, icon: GLYPHS.trash, label: WORDS.delete, onPress: actions.remove },
     ];
-    menu({ options: isOwn ? [...forAnyone, ...forOwner] : forAnyone, title: entry.title });
+    const forGuest = [{ icon: GLYPHS.shared, label: WORDS.editor.collaborators, onPress: actions.collaborators }];
+    menu({ options: [...forAnyone, ...(isOwn ? forOwner : forGuest)], title: entry.title });
   };
 
   return { ...actions, showMenu };
