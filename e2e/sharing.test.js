@@ -95,7 +95,7 @@ test('a link lasts to the end of its day where the owner is, and stops at once w
 test('a note is published, read from its profile with no account, and gone once it is unpublished', async () => {
   const { copyLink, device, note, owner } = await openSheet({ viewport: DESKTOP });
   const { handle } = await owner.ok('PATCH', '/account', { bio: '<b>Soil</b> notes.', displayName: 'The Gardener' });
-  await device.radio('Profile').click();
+  await device.radio('Publish').click();
   await device.button('Publish').click();
   assert.equal(await copyLink(), `${stage.server.url}/@${handle}/${note.id}`);
   await device.assertAccessible();

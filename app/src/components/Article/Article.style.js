@@ -22,8 +22,12 @@ export const style = StyleSheet.create({
   frameStart: { marginTop: '$spaceS' },
   frameEnd: { marginBottom: '$spaceS' },
 
+  // A wide table runs off the screen, which shows that there is more of it.
+  toEdge: { marginRight: -16 },
+  table: { paddingRight: '$viewOffset' },
+  headRow: { backgroundColor: '$colorBorder' },
   row: { borderBottomWidth: '$borderWidth', borderColor: '$colorRule', flexDirection: 'row' },
-  cell: { paddingRight: '$spaceM', paddingVertical: '$spaceS' },
+  cell: { paddingHorizontal: '$spaceS', paddingVertical: '$spaceS' },
   right: { textAlign: 'right' },
 
   code: {

@@ -28,10 +28,10 @@ export const Table = ({ onFollow, rows }) => {
   const widths = widthsOf(rows);
 
   return (
-    <ScrollView horizontal tabIndex={0}>
+    <ScrollView contentContainerStyle={style.table} horizontal style={style.toEdge} tabIndex={0}>
       <View role="table">
         {rows.map((cells, row) => (
-          <View key={row} role="row" style={style.row}>
+          <View key={row} role="row" style={[style.row, row === 0 && style.headRow]}>
             {cells.map(({ align, spans }, column) => (
               <Text
                 center={align === 'align-center'}

@@ -9,7 +9,7 @@ export const sharing = {
   share: {
     offline: 'Sharing needs a connection',
     section: 'Way to share',
-    sections: { links: 'Links', people: 'People', publish: 'Profile' },
+    sections: { links: 'Links', people: 'People', publish: 'Publish' },
     seeChanges: 'See changes',
     title: (name) => (name ? `Share “${name}”` : 'Share'),
     unsynced: 'Not on your server yet',
@@ -18,12 +18,14 @@ export const sharing = {
 
   people: {
     email: 'E-mail',
-    emailHint: 'Of an account on your server. They see this note, and nothing else of your vault.',
     heading: 'With access',
+    intro:
+      'Invite someone who has an account on your server. They see all of this note, its properties and comments too, and nothing else of your vault.',
     invite: 'Invite',
     invited: (name, role) => `${name} can now ${role} this note`,
     leave: 'Leave this note',
-    leaveMessage: 'If you leave, the note goes from your devices, and only its owner can invite you again.',
+    leaveMessage:
+      'Its owner may share this note with others too. If you leave, it goes from your devices until you are invited again.',
     left: (title) => `You left “${title}”`,
     owner: 'Owner',
     remove: 'Remove',

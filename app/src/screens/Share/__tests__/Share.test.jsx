@@ -62,13 +62,13 @@ test('a link takes its day from the system’s calendar, and keeps its form thro
 
 test('a note is published and taken off again', async () => {
   const { client, id } = await openSheet('Share');
-  await press('Profile', 'radio');
+  await press('Publish', 'radio');
   await press('Publish');
   await screen.findByText('Published');
   expect((await client.getDocument({ id })).published).toBe(true);
 
   await press('Unpublish');
-  await screen.findByText('Publish');
+  await screen.findByRole('button', { name: 'Publish' });
   expect((await client.getDocument({ id })).published).toBe(false);
 });
 

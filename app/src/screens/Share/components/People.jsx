@@ -3,7 +3,7 @@ import { accountFaults } from 'markdown-vault/core/account.js';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 
-import { Button, Chip, FormFault, FormField, Heading, IconButton, Row } from '../../../components';
+import { Button, Chip, FormFault, FormField, Heading, IconButton, Row, Text } from '../../../components';
 import { useApp, useDialogs, useDiscardGuard, useForm, useToast } from '../../../contexts';
 import { GLYPHS, WORDS } from '../../../modules';
 import { style } from '../Share.style';
@@ -53,7 +53,10 @@ export const People = ({ isShown, noteId: id, onChange, people }) => {
 
   return (
     <>
-      <FormField form={form} hint={WORDS.people.emailHint} inputMode="email" label={WORDS.people.email} name="email" />
+      <Text color="muted" size="caption">
+        {WORDS.people.intro}
+      </Text>
+      <FormField form={form} inputMode="email" label={WORDS.people.email} name="email" />
       <FormFault form={form} name="root" />
       <View row style={style.line}>
         <View aria-label={WORDS.people.role} role="group" row style={style.line}>
