@@ -1,6 +1,6 @@
 /**
- * A page of the change feed as devices get it: one line of JSON, then each note's text after a separator that the JSON
- * names. The texts are neither escaped by the server nor parsed by the device.
+ * What devices and the server exchange, both ways: one line of JSON, then each note's text after a separator that the
+ * JSON names. So the texts need neither escaping nor parsing.
  */
 export const FEED_TYPE = 'text/vnd.mdvault.feed';
 

@@ -18,7 +18,7 @@ const queryOf = (fields) => {
   return pairs.map(([name, value], at) => `${at ? '&' : '?'}${name}=${encodeURIComponent(value)}`).join('');
 };
 
-const buildRequest = ({ method, path }, { etag, data, ...fields }) => {
+const buildRequest = ({ method, path }, { etag, data, ...fields }, type = 'application/octet-stream') => {
   const address = path.replace(/:(\w+)/g, (_, name) => {
     const value = fields[name];
     if (value == null) throw new VaultError(400, 'invalid_request', `"${name}" is missing.`);
@@ -26,7 +26,7 @@ const buildRequest = ({ method, path }, { etag, data, ...fields }) => {
     return encodeURIComponent(value);
   });
   const headers = etag ? { 'if-match': etag } : {};
-  if (data !== undefined) headers['content-type'] = 'application/octet-stream';
+  if (data !== undefined) headers['content-type'] = type;
   if (data !== undefined || method === 'GET')
     return { address: address + queryOf(fields), method, headers, body: data };
   headers['content-type'] = 'application/json';
@@ -59,8 +59,8 @@ const readAnswer = async (response, { as, accept }) => {
 /**
  * An API client with one method for each operation: `client.updateDocument({ id, etag, body }, options)`. Path
  * parameters come from the one object, `etag` becomes If-Match, `data` is a raw body, and the rest is the query or the
- * JSON body. Options are `timeout` (0 for none), `signal`, and for an answer that is not JSON `accept` (its type), or
- * `as`: 'bytes' or 'stream'.
+ * JSON body. Options are `timeout` (0 for none), `signal`, the `type` of `data`, and for an answer that is not JSON
+ * `accept` (its type), or `as`: 'bytes' or 'stream'.
  * Every failure is a VaultError, with status 0 when no server answered.
  *
  * @param {object} settings
@@ -145,7 +145,7 @@ export const createClient = ({
   };
 
   const call = async (operation, input = {}, options = {}) => {
-    const request = buildRequest(operation, input);
+    const request = buildRequest(operation, input, options.type);
     if (operation === operations.signOut) return authorized(request, options).finally(() => setSession(null));
     if (!STARTS_SESSION.test(operation.path)) return authorized(request, options);
     const started = await send(request, undefined, options);

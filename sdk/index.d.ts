@@ -17,6 +17,8 @@ export interface CallOptions {
   /** How to take an answer that is not JSON, such as an export. */
   as?: 'bytes' | 'stream';
   accept?: string;
+  /** The content type of `data`. */
+  type?: string;
 }
 
 export interface Session {

@@ -101,3 +101,21 @@ it('offers a whole vault to a server that was emptied, once the account exists a
   await fresh.sync();
   assert.deepEqual(await fresh.notes(), NOTES);
 });
+
+it('takes a retried conflict for the copy that another device has brought back', onSqlite, async (t) => {
+  const { device, ids, vaultId, onServer } = await rig.scene({ 'A.md': 'base' });
+  const [phone, laptop] = [await device(), await device()];
+  const restore = await copyDataFolder(t);
+  await laptop.edit(ids['A.md'], 'theirs');
+  await laptop.sync();
+  await phone.edit(ids['A.md'], 'mine');
+  await phone.syncAndLoseReply();
+  await laptop.sync();
+  await restore();
+
+  await laptop.sync();
+  await laptop.replica.recoverVault(vaultId);
+  await phone.sync();
+  const expected = { 'A.md': 'theirs', 'A (conflict).md': 'mine' };
+  assert.deepEqual([await onServer(), await phone.notes(), phone.replica.queue], [expected, expected, []]);
+});

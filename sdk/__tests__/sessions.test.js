@@ -5,6 +5,7 @@ import { createPhoneStore } from './support/phoneStore.js';
 import { useRig } from './support/rig.js';
 import { createTabs } from './support/tabs.js';
 import { PASSWORD, startServer } from '../../server/__tests__/harness.js';
+import { readBatch } from '../../server/sync/batches.js';
 import { createClient } from '../index.js';
 
 const rig = useRig();
@@ -87,7 +88,9 @@ it("keeps each tab's offline changes, and sends each once", async () => {
   assert.deepEqual([await left.notes(), await right.notes()], [expected, expected]);
 
   await Promise.all([left.sync(), right.sync()]);
-  const sent = [...left.requests, ...right.requests].flatMap(({ body }) => JSON.parse(body ?? '{}').changes ?? []);
+  const sent = [...left.requests, ...right.requests].flatMap(({ body }) =>
+    body ? readBatch(Buffer.from(body)).changes : [],
+  );
   assert.deepEqual([sent.length, await onServer()], [4, expected]);
   assert.deepEqual([left.replica.status.queued, right.replica.status.queued], [0, 0]);
 });

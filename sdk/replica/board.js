@@ -1,37 +1,40 @@
-import { sendable } from './outbox.js';
+import { sendability } from './outbox.js';
 import { SHARED } from './view.js';
 
 const VAULT_DELETED = { code: 'vault_deleted', message: 'The vault was deleted on another device.' };
 const ACCESS_LOST = { code: 'access_removed', message: 'This text has no vault to go to. Export it to keep it.' };
 
-const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+const isSame = (a, b) => {
+  if (a === b || !a || !b || typeof a !== 'object') return a === b;
+  const keys = Object.keys(a);
+  return keys.length === Object.keys(b).length && keys.every((key) => isSame(a[key], b[key]));
+};
 
 /** The queue as a person counts it: a note's unsent texts are one change, and so is the deletion of a folder. */
 const queueOf = ({ outbox, root }, livePending) => {
-  const free = new Set(sendable(outbox.changes));
+  const isSendable = sendability();
   const texts = new Set();
-  const items = outbox.changes.flatMap((change) => {
+  const items = [];
+  for (const change of outbox.changes) {
     const { id, vaultId, docId, op, createdAt, attempts, payload } = change;
     const stranded = vaultId === SHARED ? ACCESS_LOST : root.vaults[vaultId]?.state === 'deleted' && VAULT_DELETED;
     const refusal = change.refusal ?? (stranded || null);
     const isPart = (payload.text && texts.has(docId)) || (payload.within && !refusal);
     if (payload.text) texts.add(docId);
-    if (!change.refusal && (isPart || !free.has(change))) return [];
-    return [
-      {
-        id,
-        vaultId,
-        docId,
-        op: payload.forGood ? 'erase' : op,
-        kind: payload.kind,
-        path: payload.path,
-        createdAt,
-        attempts,
-        hasText: Boolean(payload.text),
-        refusal,
-      },
-    ];
-  });
+    if ((!isSendable(change) || isPart) && !change.refusal) continue;
+    items.push({
+      id,
+      vaultId,
+      docId,
+      op: payload.forGood ? 'erase' : op,
+      kind: payload.kind,
+      path: payload.path,
+      createdAt,
+      attempts,
+      hasText: Boolean(payload.text),
+      refusal,
+    });
+  }
   const live = livePending.map(({ vaultId, id, path, createdAt }) => {
     const item = { id: `live:${id}`, vaultId, docId: id, op: 'update', kind: 'note', path, createdAt };
     return { ...item, attempts: 0, hasText: true, refusal: null };

@@ -42,8 +42,9 @@ export const releaseTexts = ({ store }, next, view, tokens = []) => {
   const before = store.outbox;
   next.afterwards(() => {
     const needed = textsOf(store.outbox);
-    const isOurs = ({ vaultId }) => vaultId === view.vaultId;
-    const held = textsOf({ changes: before.changes.filter(isOurs), conflicts: before.conflicts.filter(isOurs) });
+    const stillQueued = new Set(store.outbox.changes);
+    const mayBeOver = (item) => item.vaultId === view.vaultId && !stillQueued.has(item);
+    const held = textsOf({ changes: before.changes.filter(mayBeOver), conflicts: before.conflicts.filter(mayBeOver) });
     return [...new Set([...held, ...tokens])].filter((token) => !needed.has(token) && !view.listing.uses(token));
   });
 };
@@ -80,13 +81,21 @@ export const editVault = async (context, view, work) => {
     store.update(async (next) => {
       const additions = [];
       // A copy is kept whatever its size. If the server refuses it, it can still be exported.
-      const add = (op, docId, payload, body) => {
+      const add = (op, docId, { kind, ...payload }, body) => {
         const content = body !== undefined && {
           ...describeText(payload.isCopy ? body : checkNoteText(body)),
           text: next.put(body, draftToken(vaultId, docId, store.newToken())),
         };
-        const change = { id: newId(), vaultId, docId, op, payload: { ...payload, ...content } };
-        additions.push({ ...change, createdAt: timestamp(), attempts: 0 });
+        const change = {
+          id: newId(),
+          vaultId,
+          docId,
+          op,
+          payload: { kind, ...payload, ...content },
+          createdAt: timestamp(),
+          attempts: 0,
+        };
+        additions.push(change);
         return change;
       };
       const write = ({ id, path, etag, text }, body) =>

@@ -1,9 +1,9 @@
 import { releaseTexts } from './editing.js';
-import { nextBatch, requestOf, settle } from './outbox.js';
+import { nextBatch, packBatch, settle } from './outbox.js';
 import { parsePage, resolveRows, storePage } from './pages.js';
 import { startOver } from './recovery.js';
 import { setHead } from './store.js';
-import { FEED_TYPE } from '../../core/feed.js';
+import { FEED_TYPE, seqOf } from '../../core/feed.js';
 import { unreachable } from '../client.js';
 
 const PAGE_TIMEOUT_MS = 120_000;
@@ -12,12 +12,22 @@ const LOST_TEXT = { code: 'storage_unreadable', message: "This change's text is 
 
 /** The traffic of one vault: its changes go up, and its feed comes down in the same requests. */
 export const createExchange = (context, view) => {
-  const { store, client } = context;
+  const { store, client, timers } = context;
   const { vaultId: id, listing } = view;
   const head = () => store.root.vaults[id];
   const options = () => ({ accept: FEED_TYPE, timeout: PAGE_TIMEOUT_MS, signal: context.signal });
+  // The most changes in a request, once a larger one has failed.
+  let limit;
 
   const fetchPage = async (cursor, have) => parsePage(await client.getChanges({ id, cursor, have }, options()));
+
+  /** Gives a request a moment to leave, so that the server works on it while this thread is busy storing. */
+  const letLeave = (request) =>
+    new Promise((resolve) => {
+      const timer = timers.setTimeout(resolve, 0);
+      const end = () => resolve(timers.clearTimeout(timer));
+      request.then(end, end);
+    });
 
   /** Stores `first` and the pages after it, fetching each while the one before is stored. */
   const follow = async (first, batch = []) => {
@@ -31,7 +41,7 @@ export const createExchange = (context, view) => {
       }
       if (!resolved) throw unreachable("The server's answer lacks a note's text.");
       const coming = page.more ? fetchPage(page.cursor, have) : undefined;
-      coming?.catch(() => {});
+      if (coming) await letLeave(coming);
       await context.watchStorage(storePage(context, view, page, resolved, results));
       if (!coming) return;
       page = await coming;
@@ -44,15 +54,14 @@ export const createExchange = (context, view) => {
   };
 
   /** Marks the next changes as sent before they are, so that no later edit folds into one that may have arrived. */
-  const freeze = (limit) =>
+  const freeze = (underWay) =>
     store.update(async (next) => {
-      const batch = nextBatch(next.outbox, id, limit);
+      const batch = nextBatch(next.outbox, id, { limit, underWay });
       const sent = Math.max(next.root.sent, ...batch.map(({ order }) => order));
       if (sent > next.root.sent) next.root = { ...next.root, sent };
-      const tokens = batch.flatMap(({ payload }) => payload.text ?? []);
-      const texts = await store.readBlobs(tokens);
-      const bodies = new Map(tokens.map((token, at) => [token, texts[at]]));
-      return { batch, changes: batch.map((change) => requestOf(change, bodies.get(change.payload.text))) };
+      const withText = batch.filter(({ payload }) => payload.text);
+      const texts = await store.readBlobs(withText.map(({ payload }) => payload.text));
+      return { batch, texts, unreadable: withText[texts.indexOf(undefined)] };
     });
 
   const setAside = (change, { code, message }) =>
@@ -68,37 +77,61 @@ export const createExchange = (context, view) => {
       next.outbox = { ...next.outbox, changes: next.outbox.changes.map(count) };
     });
 
-  const send = async (batch, changes) => {
-    const { cursor, have } = head();
-    const page = parsePage(await client.replayChanges({ id, cursor, have, changes }, options()));
-    if (!batch.every((change, at) => page.results?.[at]?.id === change.id))
-      throw unreachable("The server's answer was cut short.");
-    return page;
+  /** The next request, if there is one that does not depend on the changes that are `underWay`. */
+  const prepare = async (underWay) => {
+    while (head() && nextBatch(store.outbox, id, { limit: 1, underWay }).length > 0) {
+      await view.load();
+      const { batch, texts, unreadable } = await context.watchStorage(freeze(underWay));
+      if (unreadable) await setAside(unreadable, LOST_TEXT);
+      else if (batch.length > 0) return { batch, data: packBatch(batch, texts, `\n${context.newId()}\n`) };
+    }
+    return undefined;
   };
 
-  /** Sends everything that can be sent, and says whether there was anything. */
-  const push = async () => {
-    let limit;
-    let pushed = false;
-    while (head() && nextBatch(store.outbox, id, 1).length > 0) {
-      await view.load();
-      const { batch, changes } = await context.watchStorage(freeze(limit));
-      const unreadable = batch.find(({ payload }, at) => payload.text && changes[at].body === undefined);
-      if (unreadable) await setAside(unreadable, LOST_TEXT);
-      if (unreadable || batch.length === 0) continue;
+  const send = ({ batch, data }, { cursor, have }) => {
+    const sent = client.replayChanges({ id, cursor, have, data }, { ...options(), type: FEED_TYPE });
+    const reply = sent.then(parsePage).then((page) => {
+      if (batch.every((change, at) => page.results?.[at]?.id === change.id)) return page;
+      throw unreachable("The server's answer was cut short.");
+    });
+    reply.catch(() => {});
+    return { batch, cursor, reply };
+  };
 
-      const page = await send(batch, changes).catch(async (error) => {
-        // A proxy may take less than the server does. Halving finds the change that is at fault.
-        if (REFUSED_WHOLE.includes(error.status)) {
-          limit = Math.ceil(batch.length / 2);
-          return batch.length === 1 ? setAside(batch[0], error) : undefined;
-        }
-        await countAttempt(batch).catch(() => {});
-        throw error;
-      });
-      if (page) await follow(page, batch);
-      pushed ||= Boolean(page);
+  const onFailure = async (batch, error) => {
+    // A proxy may take less than the server does, and a slow line less still. Halving also finds a change at fault.
+    const isRefused = REFUSED_WHOLE.includes(error.status);
+    if (isRefused || error.code === 'timeout') limit = Math.ceil(batch.length / 2);
+    if (isRefused && batch.length === 1) await setAside(batch[0], error);
+    if (isRefused) return;
+    await countAttempt(batch).catch(() => {});
+    throw error;
+  };
+
+  /**
+   * Sends everything that can be sent, and says whether there was anything. One request is under way at a time, and
+   * meanwhile the last reply is stored and the next request is made ready.
+   */
+  const push = async () => {
+    let pushed = false;
+    for (let underWay; ;) {
+      const first = !underWay && (await prepare());
+      if (!head() || !(underWay || first)) break;
+      const { batch, cursor, reply } = underWay ?? send(first, head());
+      // If this fails it is tried again in its turn, once the reply has been stored.
+      const next = await prepare(batch).catch(() => {});
+      const page = await reply.catch((error) => onFailure(batch, error));
+      underWay = undefined;
+      // A page that does not follow on from what is stored is asked for again; the changes still apply only once.
+      if (!page || cursor !== head()?.cursor) continue;
+      if (next && !page.more) {
+        underWay = send(next, { cursor: page.cursor, have: seqOf(page.cursor) });
+        await letLeave(underWay.reply);
+      }
+      await follow(page, batch);
+      pushed = true;
     }
+    limit = undefined;
     return pushed;
   };
 

@@ -24,6 +24,12 @@ const memoize =
   (key) =>
     made.get(key) ?? made.set(key, make(key)).get(key);
 
+/** Makes a random UUID one of version 7, so that a bulk upload adds to the end of the server's indexes. */
+const inTimeOrder = (uuid, ms) => {
+  const time = (2 ** 48 + Math.trunc(ms)).toString(16).slice(-12);
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${uuid.slice(15)}`;
+};
+
 /** The parts of a replica share one context: its store, views and board, and what was passed in. */
 const createContext = ({
   client,
@@ -31,6 +37,7 @@ const createContext = ({
   account,
   tabs,
   now = Date.now,
+  timers = globalThis,
   newId = () => crypto.randomUUID(),
 }) => {
   const scope = `${encodeURIComponent(client.url)}/${encodeURIComponent(foldName(account.trim()))}/`;
@@ -50,7 +57,8 @@ const createContext = ({
   const context = {
     client,
     storage,
-    newId,
+    newId: () => inTimeOrder(newId(), now()),
+    timers,
     listeners,
     signal: closing.signal,
     abort: () => closing.abort(),
@@ -141,7 +149,7 @@ export const openReplica = async (settings) => {
   const { store, board, client, storage, listeners } = context;
   const syncing = createSyncing(context);
   const tidyNow = () => context.lock('sync', () => tidy(context));
-  const schedule = createSchedule(context, { request: syncing.request, tidy: tidyNow, timers: settings.timers });
+  const schedule = createSchedule(context, { request: syncing.request, tidy: tidyNow });
   const sync = () => schedule.sync({ everything: true });
   const vault = memoize((id) => openVault(context, context.viewOf(id)));
   Object.assign(context, { requestSync: () => void schedule.onChange(), syncNow: sync });

@@ -1,4 +1,5 @@
-import { parseStored, setHead } from './store.js';
+import { setHead } from './store.js';
+import { parseStored } from './stored.js';
 
 const SHARD_ROWS = 128;
 const PREVIEW_RECENT = 20;

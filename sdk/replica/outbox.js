@@ -23,8 +23,10 @@ const holdsUp = (change) => Boolean(change.refusal) && hasText(change);
 
 /** The tokens of every text that the outbox needs. */
 export const textsOf = ({ changes, conflicts }) => {
-  const bases = [...changes.map(({ payload }) => payload), ...conflicts].map(({ base }) => base);
-  return new Set([...changes.map(({ payload }) => payload.text), ...bases].filter(Boolean));
+  const tokens = new Set(conflicts.map(({ base }) => base));
+  for (const { payload } of changes) tokens.add(payload.text).add(payload.base);
+  for (const none of [undefined, '']) tokens.delete(none);
+  return tokens;
 };
 
 /**
@@ -41,7 +43,7 @@ export const enqueue = (outbox, additions, sent) => {
   for (const addition of additions) {
     order += 1;
     const at = addition.op === 'update' && hasText(addition) ? foldTarget(addition) : -1;
-    if (at < 0) changes.push({ ...addition, order });
+    if (at < 0) changes.push({ order, ...addition });
     else {
       const { refusal, payload, ...earlier } = changes[at];
       const { id, createdAt } = addition;
@@ -51,21 +53,27 @@ export const enqueue = (outbox, additions, sent) => {
   return { ...outbox, changes, order };
 };
 
-/** The changes that are neither refused nor waiting behind a refused text of the same note. */
-export const sendable = (changes) => {
+/** Asked of each change in order: whether it is neither refused nor waiting behind a refused text of its note. */
+export const sendability = () => {
   const held = new Set();
-  return changes.filter((change) => {
+  return (change) => {
     if (holdsUp(change)) held.add(change.docId);
     return !change.refusal && !held.has(change.docId);
-  });
+  };
 };
 
-/** A vault's next changes to send. It ends before a note's second change, which depends on what comes of the first. */
-export const nextBatch = ({ changes }, vaultId, limit = FEED_BATCH) => {
+/**
+ * A vault's next changes to send, after those that are `underWay`. It ends before a note's second change, which depends
+ * on what comes of the first.
+ */
+export const nextBatch = ({ changes }, vaultId, { limit = FEED_BATCH, underWay = [] }) => {
   const batch = [];
-  const notes = new Set();
+  const sent = new Set(underWay.map(({ id }) => id));
+  const notes = new Set(underWay.map(({ docId }) => docId));
+  const isSendable = sendability();
   let bytes = 0;
-  for (const change of sendable(changes.filter((each) => each.vaultId === vaultId))) {
+  for (const change of changes) {
+    if (change.vaultId !== vaultId || !isSendable(change) || sent.has(change.id)) continue;
     bytes += change.payload.size ?? 0;
     if (notes.has(change.docId) || batch.length >= limit || (batch.length > 0 && bytes > BATCH_BYTES)) break;
     notes.add(change.docId);
@@ -74,15 +82,29 @@ export const nextBatch = ({ changes }, vaultId, limit = FEED_BATCH) => {
   return batch;
 };
 
-/** A change as the server takes it. */
-export const requestOf = ({ id, docId, op, payload: { text, size, outline, base, etag, ...fields } }, body) => ({
-  id,
-  docId,
-  op,
-  ...fields,
-  etag: etag ?? undefined,
-  body,
-});
+/** A batch and the texts of its changes, as a request in the feed's format. */
+export const packBatch = (batch, texts, separator) => {
+  const changes = batch.map(({ id, docId, op, payload }) => {
+    const { kind, path, from, within, since, isCopy, forGood, updatedAt, etag, text } = payload;
+    const hasBody = Boolean(text);
+    return {
+      id,
+      docId,
+      op,
+      kind,
+      path,
+      from,
+      within,
+      since,
+      isCopy,
+      forGood,
+      updatedAt,
+      etag: etag ?? undefined,
+      hasBody,
+    };
+  });
+  return new TextEncoder().encode([JSON.stringify({ separator, changes }), ...texts, ''].join(separator));
+};
 
 /**
  * Takes in the server's results. An acknowledged change leaves; the note's later changes get its etag, and follow its

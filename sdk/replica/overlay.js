@@ -35,6 +35,20 @@ export const movedPath = (path, from, to) => [to, ...path.split('/').slice(from.
 /** Whether `path` is the folder itself or lies in it. */
 export const isAtOrInside = (path, folder) => isInside(`${path}/`, folder) || foldName(path) === foldName(folder);
 
+const written = new WeakMap();
+
+/** A row after a create or an update. It is worked out once, since a long queue is laid over the rows many times. */
+const writtenOver = (row, change) => {
+  const known = written.get(change);
+  if (known && known.row === row) return known.result;
+  const { kind, path, text, size, outline, updatedAt = change.createdAt } = change.payload;
+  const place = row && !row.deletedAt ? {} : { path, deletedAt: undefined, isErased: undefined };
+  const content = text && { text, size, outline, etag: null, updatedAt };
+  const result = { id: change.docId, kind, size: 0, updatedAt, ...row, ...place, ...content };
+  written.set(change, { row, result });
+  return result;
+};
+
 /**
  * The rows that unsent changes make different from the server's, by id. A row whose text is unsent has a null etag.
  * @param {Map<string, object>} rows
@@ -49,12 +63,7 @@ export const overlayOf = (rows, changes) => {
       .map(get)
       .filter((row) => !row.deletedAt && isAtOrInside(row.path, folder));
 
-  const write = ({ docId, createdAt, payload: { kind, path, text, size, outline, updatedAt = createdAt } }) => {
-    const row = get(docId);
-    const place = row && !row.deletedAt ? {} : { path, deletedAt: undefined, isErased: undefined };
-    const content = text && { text, size, outline, etag: null, updatedAt };
-    set(row ?? { id: docId, kind, size: 0, updatedAt }, { ...place, ...content });
-  };
+  const write = (change) => overlay.set(change.docId, writtenOver(get(change.docId), change));
 
   const move = ({ docId, payload: { kind, from, path } }) => {
     if (kind === 'folder') for (const row of within(from)) set(row, { path: movedPath(row.path, from, path) });

@@ -6,12 +6,13 @@ import { unreachable } from '../client.js';
 
 const RUNS_KEPT = 20;
 
-/** Reads a page in the feed's format, and gives each row that has an outline its `body`. */
+/** Reads a page in the feed's format, with the `bodies` of the rows that have an outline. */
 export const parsePage = (text) => {
   const end = text.indexOf('\n');
   try {
-    const { separator, ...page } = JSON.parse(text.slice(0, end));
+    const { separator, quoted, ...page } = JSON.parse(text.slice(0, end));
     const bodies = text.slice(end).split(separator).slice(1);
+    for (const at of quoted) bodies[at] = JSON.parse(bodies[at]);
     if (bodies.pop() === '' && bodies.length === page.rows.filter(({ outline }) => outline).length)
       return { ...page, bodies };
   } catch {
@@ -22,7 +23,12 @@ export const parsePage = (text) => {
 
 /** What is known of each text that the server just acknowledged, by its note. */
 const sentTexts = (batch, results = []) =>
-  new Map(results.map(({ docId, etag }, at) => [docId, { ...batch[at].payload, etag }]));
+  new Map(
+    results.map(({ docId, etag }, at) => [
+      docId,
+      { etag, text: batch[at].payload.text, outline: batch[at].payload.outline },
+    ]),
+  );
 
 /**
  * A page's rows with the tokens of their texts, and the new texts to store. Undefined if the page left out a text that

@@ -9,7 +9,7 @@ const SILENCE_MS = 2.5 * FEED_BEAT_MS;
 const backoff = (failures) => Math.min(FIRST_RETRY_MS * 2 ** failures, LAST_RETRY_MS) * (0.75 + Math.random() / 2);
 
 /** When sync runs by itself: after each change, on a nudge, with backoff after a failure, and slowly without a socket. */
-export const createSchedule = ({ client, board }, { request, tidy, timers = globalThis }) => {
+export const createSchedule = ({ client, board, timers }, { request, tidy }) => {
   const waiting = new Map();
   let started = false;
   let failures = 0;

@@ -1,3 +1,4 @@
+import { EMPTY_OUTBOX, parseStored, partTokensOf, readOutbox, writeOutbox } from './stored.js';
 import { VaultError } from '../../core/errors.js';
 
 const FORMAT = 1;
@@ -7,17 +8,6 @@ const DAMAGED = 'damaged/';
 const TOKEN_LENGTH = 12;
 
 const EMPTY_ROOT = { format: FORMAT, vaults: {}, shared: [], outbox: null, sent: 0, lastSyncAt: null };
-const EMPTY_OUTBOX = { changes: [], conflicts: [], aliases: [], order: 0 };
-
-/** The value of some JSON if it passes `isValid`, else undefined. */
-export const parseStored = (json, isValid) => {
-  try {
-    const value = JSON.parse(json);
-    return isValid(value) ? value : undefined;
-  } catch {
-    return undefined;
-  }
-};
 
 /**
  * An account's state on the device. All of it is blobs that are written once under a new token, and one root record that
@@ -39,18 +29,17 @@ export const createStore = ({ storage, lock, newId, isShared, prepare, onCommit 
   // What cannot be removed now only takes room until the next tidying.
   const removeBlobs = (tokens) => storage.remove(tokens.map((token) => BLOB + token)).catch(() => {});
 
-  /** Keeps an unreadable record for good, before anything can take its place. */
-  const preserve = async (name, json) => {
-    await storage.write([[DAMAGED + name, json ?? '']]);
+  /** Keeps unreadable records for good, before anything can take their place. */
+  const preserve = async (records) => {
+    await storage.write(records.map(([name, json]) => [DAMAGED + name, json]));
     store.damaged = true;
   };
 
-  const readOutbox = async (token) => {
-    if (!token) return EMPTY_OUTBOX;
-    const [json] = await readBlobs([token]);
-    const outbox = parseStored(json, ({ changes, conflicts }) => Array.isArray(changes) && Array.isArray(conflicts));
-    if (!outbox) await preserve(token, json);
-    return outbox ?? EMPTY_OUTBOX;
+  const outboxOf = async (root) => {
+    if (root.outbox === store.root?.outbox) return store.outbox;
+    const { outbox = EMPTY_OUTBOX, unreadable } = await readOutbox(readBlobs, root.outbox, store.outbox);
+    if (unreadable) await preserve(unreadable);
+    return outbox;
   };
 
   const readRoot = async (json) => {
@@ -59,7 +48,7 @@ export const createStore = ({ storage, lock, newId, isShared, prepare, onCommit 
     if (root?.format > FORMAT) {
       throw new VaultError(500, 'storage_too_new', 'A newer version of the app stored these notes. Update the app.');
     }
-    if (!root) await preserve(ROOT, json);
+    if (!root) await preserve([[ROOT, json]]);
     return root ?? EMPTY_ROOT;
   };
 
@@ -74,12 +63,7 @@ export const createStore = ({ storage, lock, newId, isShared, prepare, onCommit 
     const [json] = await storage.read([ROOT]);
     if (store.root && json === rootJson) return;
     const root = await readRoot(json);
-    await adopt(
-      json,
-      root,
-      root.outbox === store.root?.outbox ? store.outbox : await readOutbox(root.outbox),
-      new Map(),
-    );
+    await adopt(json, root, await outboxOf(root), new Map());
   };
 
   const writeRoot = async (json) => {
@@ -142,9 +126,11 @@ export const createStore = ({ storage, lock, newId, isShared, prepare, onCommit 
         const next = { root: store.root, outbox: store.outbox, put, afterwards: (find) => finders.push(find) };
         const result = await work(next);
         if (next.outbox !== store.outbox) {
-          const old = store.root.outbox;
-          next.root = { ...next.root, outbox: put(next.outbox) };
-          if (old) finders.push(() => [old]);
+          const old = [store.root.outbox, ...partTokensOf(store.outbox)];
+          const { outbox, token } = writeOutbox(next.outbox, put);
+          Object.assign(next, { outbox, root: { ...next.root, outbox: token } });
+          const kept = new Set(partTokensOf(outbox));
+          finders.push(() => old.filter((each) => each && !kept.has(each)));
         }
         if (next.root !== store.root) {
           await commit(next, { blobs, parsed, displaced: () => finders.flatMap((find) => find()) });

@@ -1,6 +1,7 @@
 import { fileKey } from './files.js';
 import { retry, textsOf } from './outbox.js';
 import { newHead, setHead } from './store.js';
+import { partTokensOf } from './stored.js';
 import { hasExpired } from './vault.js';
 import { unreachable } from '../client.js';
 
@@ -97,6 +98,7 @@ export const tidy = async (context) => {
     if (store.damaged || !Object.keys(vaults).every(isKnown)) return;
     const used = new Set([
       outbox,
+      ...partTokensOf(store.outbox),
       ...textsOf(store.outbox),
       ...Object.values(vaults).flatMap(({ id, shards, preview }) => [
         ...shards,

@@ -6,7 +6,7 @@ import { createCatalog } from '../../core/catalog.js';
 export const SHARED = 'shared';
 
 const SHOWN = ['path', 'text', 'etag', 'deletedAt', 'isErased', 'cursor'];
-const looksTheSame = (a, b) => a && b && SHOWN.every((field) => a[field] === b[field]);
+const looksTheSame = (a, b) => a === b || (a && b && SHOWN.every((field) => a[field] === b[field]));
 
 /** The shared documents in the shape of a listing. They come whole with the root, and their texts are live. */
 const createSharedListing = () => {
@@ -37,6 +37,7 @@ export const createView = ({ store, emit }, vaultId) => {
   const uncatalogued = new Set();
   let overlay = new Map();
   let overlaid = [];
+  let notesAdded = 0;
   let loading;
 
   const get = (id) => overlay.get(id) ?? listing.rows.get(id);
@@ -47,10 +48,15 @@ export const createView = ({ store, emit }, vaultId) => {
     if (changedRows.length === 0 && isSameQueue) return [];
     const before = overlay;
     [overlay, overlaid] = [overlayOf(listing.rows, changes), changes];
-    const differs = (id) => !looksTheSame(before.get(id), overlay.get(id));
-    const ids = [...new Set([...changedRows, ...[...before.keys(), ...overlay.keys()].filter(differs)])];
+    const ids = new Set(changedRows);
+    before.forEach((_, id) => overlay.has(id) || ids.add(id));
+    notesAdded = 0;
+    overlay.forEach((row, id) => {
+      if (!looksTheSame(before.get(id), row)) ids.add(id);
+      notesAdded += Number(isLiveNote(row)) - Number(isLiveNote(listing.rows.get(id)));
+    });
     for (const id of ids) uncatalogued.add(id);
-    return ids;
+    return [...ids];
   };
 
   const follow = async (root, depth, parsed) => {
@@ -86,11 +92,7 @@ export const createView = ({ store, emit }, vaultId) => {
     },
 
     /** How many more documents there are here than on the server. */
-    notesAdded: () =>
-      [...overlay].reduce(
-        (sum, [id, row]) => sum + Number(isLiveNote(row)) - Number(isLiveNote(listing.rows.get(id))),
-        0,
-      ),
+    notesAdded: () => notesAdded,
 
     announce(ids) {
       view.revision += 1;

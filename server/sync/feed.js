@@ -3,14 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import { cursorOf } from './cursors.js';
-import { seqOf } from '../../core/feed.js';
+import { FEED_BATCH, seqOf } from '../../core/feed.js';
 import { inBatches } from '../database/chunks.js';
 import { prepared } from '../database/prepared.js';
 import { documentOf, summaryOf } from '../documents/present.js';
 import { entriesOf } from '../documents/queries.js';
 
 const PAGE_BYTES = 2 * 1024 * 1024;
-const PAGE_ENTRIES = 1000;
+// The reply to a whole batch, with the folders that it made, fits one page.
+const PAGE_ENTRIES = 2 * FEED_BATCH;
 
 const ROW_COLUMNS = 'id kind path size updatedAt seq commitId textSeq etag deletedAt published crdtEpoch'.split(' ');
 
@@ -124,7 +125,11 @@ const rowOf = (entry) => {
 export const asFeed = ({ entries, ...fields }) => {
   const separator = `\n${randomUUID()}\n`;
   const between = Buffer.from(separator);
-  const firstLine = Buffer.from(JSON.stringify({ ...fields, separator, rows: entries.map(rowOf) }));
+  const texts = entries.flatMap(({ bytes }) => (bytes ? [bytes] : []));
+  // A phone's native code may end a string at a NUL, so the rare text with one travels as JSON.
+  const quoted = texts.flatMap((text, at) => (text.includes(0) ? [at] : []));
+  for (const at of quoted) texts[at] = Buffer.from(JSON.stringify(texts[at].toString()));
+  const firstLine = Buffer.from(JSON.stringify({ ...fields, separator, quoted, rows: entries.map(rowOf) }));
   // The closing separator shows that the page arrived whole.
-  return Buffer.concat([firstLine, ...entries.flatMap(({ bytes }) => (bytes ? [between, bytes] : [])), between]);
+  return Buffer.concat([firstLine, ...texts.flatMap((text) => [between, text]), between]);
 };

@@ -14,8 +14,8 @@ const refusalOf = (error) => {
   return { outcome: 'refused', code: error.code, message: error.message };
 };
 
-const prepare = (change) => {
-  const { id, docId, op, kind, path, from = path, etag, since, within, isCopy, forGood, updatedAt, body } = change;
+const prepare = (change, body = change.body) => {
+  const { id, docId, op, kind, path, from = path, etag, since, within, isCopy, forGood, updatedAt } = change;
   try {
     const content = kind === 'note' && (body !== undefined || op === 'create') ? noteContent(body ?? '') : undefined;
     const payload = JSON.stringify([docId, op, kind, path, from, etag, since, within, isCopy, forGood, content?.etag]);
@@ -63,11 +63,11 @@ const applyAll = async (draft, changes) => {
 
 /**
  * Applies a device's changes in order, in one transaction. Each is applied once however often it is sent, and one that
- * is refused does not stop the others.
+ * is refused does not stop the others. `bodies` has the texts that came beside the changes, not in them.
  * @returns {Promise<{ results: object[], own: [number, number] }>} `own` is the vault's counter before and after
  */
-export const replay = async (app, actor, vaultId, { cursor, changes }) => {
-  const prepared = changes.map(prepare);
+export const replay = async (app, actor, vaultId, { cursor, changes, bodies }) => {
+  const prepared = changes.map((change) => prepare(change, bodies?.get(change)));
   const contents = prepared.flatMap(({ content }) => content ?? []);
   if (contents.length <= PARSED_AT_ONCE) await app.outlines.attach(contents);
 

@@ -1,3 +1,4 @@
+import { readBatch } from './batches.js';
 import { checkCursor, cursorSchema as cursor, findFork } from './cursors.js';
 import { asFeed, asJson, readPage } from './feed.js';
 import { replay } from './replay.js';
@@ -47,6 +48,14 @@ const Heads = object({
 });
 
 export default async (app) => {
+  app.decorateRequest('bodies', null);
+  app.addContentTypeParser(FEED_TYPE, { parseAs: 'buffer' }, async (request, bytes) => {
+    const { changes, bodies } = readBatch(bytes);
+    request.bodies = bodies;
+    // A device packs a batch before it knows its cursor, which therefore comes in the address.
+    return { changes, cursor: request.query.cursor, have: Number(request.query.have ?? 0) };
+  });
+
   /** Devices ask for `FEED_TYPE`, which leaves out the texts that they hold. Anyone else gets whole documents. */
   const sendPage = async ({ headers, vault }, reply, { cursor: after, have, own, results }) => {
     reply.headers({ 'cache-control': 'no-store', vary: 'accept' });
@@ -93,8 +102,9 @@ export default async (app) => {
       response: { 200: object({ ...page, results: array(Result) }) },
     },
     async handler(request, reply) {
-      const { actor, vault, body } = request;
-      return sendPage(request, reply, { ...body, ...(await replay(app, actor, vault.id, body)) });
+      const { actor, vault, body, bodies } = request;
+      const { results, own } = await replay(app, actor, vault.id, { ...body, bodies });
+      return sendPage(request, reply, { ...body, results, own });
     },
   });
 

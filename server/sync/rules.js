@@ -14,21 +14,30 @@ const isErased = (entry) => !entry || (entry.deletedAt && !entry.etag);
 
 const besideOthers = (draft, path) => draft.freePath((n) => numberedPath(path, n));
 
+/** A copy takes the id of its change. After a restore from backup, another device may have brought it back already. */
 const keepAsCopy = async (draft, original, id, content) => {
+  const conflict = (copy) => ({ ...applied(copy.id, content), outcome: 'conflict', originalId: original.id });
+  const earlier = await draft.byId(id);
+  if (isLive(earlier) && earlier.etag === content.etag) return conflict(earlier);
   const path = await draft.freePath((n) => conflictPath(original.path, n));
-  await draft.create({ id, path, content, beyondLimit: true });
-  return { ...applied(id, content), outcome: 'conflict', originalId: original.id };
+  return conflict(await draft.create({ id: earlier ? undefined : id, path, content, beyondLimit: true }));
 };
 
 const addNote = async (draft, { id, docId, path, content, updatedAt }, beyondLimit) => {
   const occupant = await draft.byPath(path);
   if (occupant?.kind === 'note' && occupant.etag === content.etag) return applied(occupant.id, content);
-  // An erased note's id stays with its tombstone. The change's own id is as unique.
-  const freeId = (await draft.byId(docId)) ? id : docId;
-  if (occupant?.kind === 'note') return keepAsCopy(draft, occupant, freeId, content);
-  const date = Date.parse(updatedAt) < Date.parse(draft.now) ? new Date(updatedAt).toISOString() : draft.now;
-  await draft.create({ id: freeId, path: await besideOthers(draft, path), content, beyondLimit, updatedAt: date });
-  return applied(freeId, content);
+  // An erased note's id stays with its tombstone.
+  const freeId = (await draft.byId(docId)) ? undefined : docId;
+  if (occupant?.kind === 'note') return keepAsCopy(draft, occupant, freeId ?? id, content);
+  const isDated = updatedAt && Date.parse(updatedAt) < Date.parse(draft.now);
+  const note = await draft.create({
+    id: freeId,
+    path: occupant ? await besideOthers(draft, path) : path,
+    content,
+    beyondLimit,
+    updatedAt: isDated ? new Date(updatedAt).toISOString() : draft.now,
+  });
+  return applied(note.id, content);
 };
 
 const relocate = async (draft, entry, path) => {

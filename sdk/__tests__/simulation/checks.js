@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { changesIn } from './network.js';
 import { entriesOf, readEntry, withBytes } from '../../../server/documents/queries.js';
 import { parsePage } from '../../replica/pages.js';
 
@@ -8,7 +9,7 @@ const quote = JSON.stringify;
 /** Every text that the server has for a vault: in notes, conflict copies, versions and the trash. */
 export const textsOnServer = async ({ server, vaultId }) => {
   const { db } = server.app;
-  const current = await withBytes(entriesOf(db, vaultId)).where('kind', '=', 'note').execute();
+  const current = await withBytes(entriesOf(db, vaultId)).where('entries.etag', 'is not', null).execute();
   const versions = await db
     .selectFrom('versions')
     .innerJoin('entries', 'entries.id', 'versions.docId')
@@ -30,8 +31,8 @@ const textsOfNote = async ({ db }, id) =>
  */
 export const watchRequest = async (world, { request }, send) => {
   const { ledger, server, stats } = world;
-  if (request.method !== 'POST' || !request.url.endsWith(`${world.vaultId}/changes`)) return send();
-  const { changes } = JSON.parse(request.payload);
+  if (request.method !== 'POST' || !request.url.includes(`${world.vaultId}/changes?`)) return send();
+  const changes = changesIn(request);
   const before = await Promise.all(changes.map(({ docId }) => readEntry(server.app.db, docId)));
   const histories = await Promise.all(changes.map(({ docId, forGood }) => forGood && textsOfNote(server.app, docId)));
   const reply = await send();

@@ -24,6 +24,11 @@ const [first, count] = values.seed ? [Number(values.seed), 1] : [Number(values.f
 const jobs = values.fault ? 1 : Math.min(Number(values.jobs), count);
 const mode = values.shared ? ['--shared'] : [];
 
+const onRun = (seed, error) => {
+  if (error) console.error(`Seed ${seed} failed.`);
+  else if (seed % 500 === 0) console.error(`Reached seed ${seed}.`);
+};
+
 const runHere = async () => {
   if (values.fault) register('./faults.js', { parentURL: import.meta.url, data: values.fault });
   const { simulate } = await import('./run.js');
@@ -32,6 +37,7 @@ const runHere = async () => {
   const { failures, totals } = await simulate(seeds, {
     extension,
     onStep: values.seed && console.log,
+    onRun,
     stopAtFirst: values.fault,
   });
   if (values.seed) for (const { error } of failures) console.log(error);
@@ -40,7 +46,9 @@ const runHere = async () => {
 
 const runInChild = async (_, job) => {
   const [from, to] = [job, job + 1].map((at) => first + Math.floor((count * at) / jobs));
-  const child = fork(import.meta.filename, [...mode, '--jobs=1', `--first=${from}`, `--seeds=${to - from}`]);
+  const child = fork(import.meta.filename, [...mode, '--jobs=1', `--first=${from}`, `--seeds=${to - from}`], {
+    execArgv: ['--max-semi-space-size=64', '--single-threaded-gc'],
+  });
   const died = once(child, 'exit').then(([code]) => code && Promise.reject(new Error(`Seeds from ${from} crashed.`)));
   const reported = once(child, 'message');
   return (await Promise.all([reported, died]))[0][0];

@@ -44,6 +44,7 @@ export const MISHAPS = [
   onPacket(3, (network, packet) => network.delay(packet, { repeat: true })),
   onPacket(3, (network, packet) => network.delay(packet, { repeat: false })),
   onPacket(2, (network, packet) => network.garble(packet)),
+  onPacket(25, (network, packet) => network.squeeze(packet)),
 
   onDevice(4, 'changes its connection', (device, { network, random }) => {
     device.isOnline = random.chance(0.65);

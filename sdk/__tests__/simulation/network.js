@@ -1,12 +1,29 @@
+import { FEED_TYPE } from '../../../core/feed.js';
+import { readBatch } from '../../../server/sync/batches.js';
+
 export const SERVER_URL = 'http://localhost';
 
-const PORTAL = () => new Response('<html>Welcome to the airport</html>', { headers: { 'content-type': 'text/html' } });
+/** The changes that a request replays, with their texts. */
+export const changesIn = ({ headers, payload }) => {
+  if (headers['content-type'] !== FEED_TYPE) return [];
+  const { changes, bodies } = readBatch(payload);
+  return changes.map((change) => Object.assign(change, { body: bodies.get(change)?.toString() }));
+};
 
-const responseOf = ({ statusCode: status, rawPayload, headers }) =>
-  new Response(status === 204 ? null : rawPayload, {
-    status,
-    headers: { 'content-type': headers['content-type'] ?? '' },
-  });
+const PORTAL = {
+  statusCode: 200,
+  rawPayload: Buffer.from('<html>Welcome to the airport</html>'),
+  headers: { 'content-type': 'text/html' },
+};
+
+/** As much of a Response as the client reads. A real one, with its streams, would take a tenth of each run. */
+const responseOf = ({ statusCode: status, rawPayload, headers }) => ({
+  status,
+  ok: status < 300,
+  headers: { get: (name) => headers[name] ?? null },
+  text: async () => rawPayload.toString(),
+  arrayBuffer: async () => Uint8Array.from(rawPayload).buffer,
+});
 
 /**
  * A network on which nothing moves until the run says so. Each packet is a request or a reply on its way; `deliver`
@@ -42,7 +59,12 @@ export const createNetwork = ({ server, log }, watch) => {
         new Promise((resolve, reject) => {
           if (life.isOver || !device.isOnline || signal.aborted) throw new TypeError('fetch failed');
           signal.addEventListener('abort', () => reject(signal.reason));
-          const request = { method, url: address.slice(SERVER_URL.length), headers, payload: body };
+          const request = {
+            method,
+            url: address.slice(SERVER_URL.length),
+            headers,
+            payload: body && Buffer.from(body),
+          };
           packets.push({ device, life, request, caller: { resolve, reject } });
         }),
       WebSocket: class {
@@ -81,7 +103,15 @@ export const createNetwork = ({ server, log }, watch) => {
       take(packet);
       const { reply } = packet;
       const half = reply?.rawPayload.subarray(0, reply.rawPayload.length - 20);
-      packet.caller.resolve(reply && reply.statusCode !== 204 ? responseOf({ ...reply, rawPayload: half }) : PORTAL());
+      packet.caller.resolve(responseOf(reply && reply.statusCode !== 204 ? { ...reply, rawPayload: half } : PORTAL));
+    },
+
+    /** A proxy finds a batch too large, so that the device sends its changes in several. */
+    squeeze(packet) {
+      if (packet.reply || changesIn(packet.request).length < 2) return;
+      log(`refuse the size of ${describe(packet)}`);
+      take(packet);
+      packet.caller.resolve(responseOf({ statusCode: 413, rawPayload: Buffer.from('Too large'), headers: {} }));
     },
 
     /** Ends the connections that `isCut` chooses. Their requests may still arrive. */

@@ -14,7 +14,7 @@ import { createVault } from '../../../server/vaults/vaults.js';
 const STEPS = 300;
 const MOST_RESTARTS = 2;
 const SETTLING_ROUNDS = 8;
-const RUNS_PER_SERVER = 50;
+const RUNS_PER_SERVER = 500;
 
 /**
  * Adds to a run. Every hook is optional and gets the world.
@@ -159,16 +159,21 @@ const runSeed = async (seed, server, extension, log) => {
   } finally {
     for (const device of devices) device.kill();
     world.network.close();
+    await server.clear(world.vaultId);
   }
 };
 
 /**
  * Runs seeds one after another, on the real replica and the real server.
  * @param {number[]} seeds
- * @param {{ extension?: Extension, onStep?: (line: string) => void, stopAtFirst?: boolean }} [options]
+ * @param {{ extension?: Extension, onStep?: (line: string) => void, onRun?: (seed: number, error?: Error) => void,
+ *   stopAtFirst?: boolean }} [options]
  * @returns {Promise<{ failures: { seed: number, error: Error }[], totals: Record<string, number> }>}
  */
-export const simulate = async (seeds, { extension = {}, onStep = () => {}, stopAtFirst = false } = {}) => {
+export const simulate = async (
+  seeds,
+  { extension = {}, onStep = () => {}, onRun = () => {}, stopAtFirst = false } = {},
+) => {
   const failures = [];
   const totals = {};
   for (let at = 0; at < seeds.length && !(stopAtFirst && failures.length > 0); at += RUNS_PER_SERVER) {
@@ -177,7 +182,9 @@ export const simulate = async (seeds, { extension = {}, onStep = () => {}, stopA
       try {
         const stats = await runSeed(seed, server, extension, onStep);
         for (const [name, count] of Object.entries(stats)) totals[name] = (totals[name] ?? 0) + count;
+        onRun(seed);
       } catch (error) {
+        onRun(seed, error);
         failures.push({ seed, error });
         if (stopAtFirst) break;
       }

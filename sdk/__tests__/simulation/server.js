@@ -18,7 +18,8 @@ export const startSimulatedServer = async () => {
     server.app = await buildServer(readSettings({ MDVAULT_DATA: folder }), { now: () => Date.now() + aheadMs });
     await server.app.ready();
     // No run cuts the power, so waiting for the disk would only slow it.
-    await sql`pragma synchronous = off`.execute(server.app.db);
+    for (const pragma of ['synchronous = off', 'journal_mode = memory', 'locking_mode = exclusive'])
+      await sql.raw(`pragma ${pragma}`).execute(server.app.db);
   };
 
   const server = {
@@ -34,6 +35,12 @@ export const startSimulatedServer = async () => {
     async signIn(user) {
       const { secret: refreshToken } = await server.app.credentials.issue(user.id, 'session');
       return (await server.app.inject({ method: 'POST', url: '/auth/refresh', payload: { refreshToken } })).json();
+    },
+
+    /** Removes what a run has left, which the next would otherwise pay for indexing and backing up. */
+    async clear(vaultId) {
+      await server.app.db.deleteFrom('users').execute();
+      server.app.notices.publish('vault', { vaultId, deleted: true });
     },
 
     async backUp() {

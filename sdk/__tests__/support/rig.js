@@ -17,7 +17,7 @@ export const until = async (check) => {
 };
 
 /** Whether a request replays changes. */
-export const isReplay = (url, { method }) => method === 'POST' && url.endsWith('/changes');
+export const isReplay = (url, { method }) => method === 'POST' && url.includes('/changes?');
 
 /** The notes that a vault shows, as `{ path: body }`. */
 export const notesIn = async (vault) => {
