@@ -43,13 +43,14 @@ export const buildServer = async (settings, { now = Date.now } = {}) => {
     logger: { level: settings.logLevel, serializers: LOGGED, stream: process.stderr },
     logController: new LogController({ disableRequestLogging: true }),
   });
-  const { db, notices, close } = await openDatabase(settings, app.log).catch((error) => {
+  const { db, transact, notices, close } = await openDatabase(settings, app.log).catch((error) => {
     const variable = settings.databaseUrl && error.syscall !== 'mkdir' ? 'MDVAULT_DATABASE_URL' : 'MDVAULT_DATA';
     throw wrongSetting(variable, `cannot be opened: ${error.message || error.code}`);
   });
 
   app.decorate('settings', settings);
   app.decorate('db', db);
+  app.decorate('transact', transact);
   app.decorate('notices', notices);
   app.decorate('now', now);
   app.decorate('timestamp', (aheadMs = 0) => new Date(now() + aheadMs).toISOString());

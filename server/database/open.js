@@ -15,6 +15,7 @@ const connect = async ({ databaseUrl, dataFolder }, log) => {
  * `notices.publish(topic, payload)` reaches `notices.subscribe(topic, listener)` in every server process. A notice is a
  * small hint that can be lost, never the only record of something.
  *
+ * `transact(work)` is a transaction that may share its commit with others.
  * SQLite has one connection, so inside a transaction use only its `trx`, and wait for nothing but queries.
  */
 export const openDatabase = async (settings, log) => {

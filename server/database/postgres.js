@@ -48,6 +48,7 @@ export const openPostgres = async (connectionString, log) => {
     await listener.removeAllListeners('end').end();
     await db.destroy();
   };
+  const transact = (work) => db.transaction().execute(work);
   // Keys sort by their bytes, as in SQLite, so that a folder's contents are one range.
-  return { db, notices, types: { bytes: 'bytea', key: sql`text collate "C"` }, close };
+  return { db, transact, notices, types: { bytes: 'bytea', key: sql`text collate "C"` }, close };
 };

@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+import { groupCommits } from './grouped.js';
 import { createNotices } from './notices.js';
 
 const STATEMENT_CACHE_CHARACTERS = 500_000;
@@ -26,5 +27,11 @@ export const openSqlite = (file) => {
   const prepare = (sql) => statements.memo(sql === 'rollback' && !sqlite.inTransaction ? 'select 1' : sql);
   const db = new Kysely({ dialect: new SqliteDialect({ database: { prepare, close: () => sqlite.close() } }) });
 
-  return { db, notices: createNotices(), types: { bytes: 'blob', key: 'text' }, close: () => db.destroy() };
+  return {
+    db,
+    transact: groupCommits(db),
+    notices: createNotices(),
+    types: { bytes: 'blob', key: 'text' },
+    close: () => db.destroy(),
+  };
 };

@@ -37,7 +37,7 @@ export const createWriter = (app) => {
     async write(actor, vaultId, work, { settled = false } = {}) {
       if (!settled) await settle(vaultId);
       let notice;
-      const result = await app.db.transaction().execute(async (trx) => {
+      const result = await app.transact(async (trx) => {
         const vault = await lockVault(trx, vaultId);
         if (!vault || vault.deletedAt) throw notFound('vault');
         const { draft, outcome } = createDraft({ trx, vault, actor, now: app.timestamp() });

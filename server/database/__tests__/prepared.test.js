@@ -2,16 +2,10 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
 import { inserter, prepared, preparedForMany } from '../prepared.js';
-import { openSqlite } from '../sqlite.js';
-
-const open = async () => {
-  const { db } = openSqlite(':memory:');
-  await db.schema.createTable('words').addColumn('at', 'integer').addColumn('word', 'text').execute();
-  return db;
-};
+import { openWords } from './words.js';
 
 it('stores and finds lists of any length, whatever the order of their columns and their text', async () => {
-  const db = await open();
+  const { db } = await openWords();
   const add = inserter('words');
   const find = preparedForMany((on, places, least) =>
     on.selectFrom('words').selectAll().where('at', 'in', places).where('at', '>=', least),
@@ -25,7 +19,7 @@ it('stores and finds lists of any length, whatever the order of their columns an
 });
 
 it('builds a query once for a database and its transactions', async () => {
-  const db = await open();
+  const { db } = await openWords();
   let builds = 0;
   const add = prepared((on, word) => (builds += 1) && on.insertInto('words').values({ word }).returning('word'));
   assert.deepEqual(await db.transaction().execute((trx) => add(trx, 'one')), [{ word: 'one' }]);
