@@ -67,8 +67,8 @@ export const createEmbedder = async (app) => {
   const load = () => (failure?.retryAt > app.now() ? Promise.reject(failure.error) : (measured ??= measure()));
 
   const task = (name, method) => async (input) => {
-    const scale = await load();
-    return pools[name].run({ method, input, scale }).catch((error) => {
+    const { unrelated } = await load();
+    return pools[name].run({ method, input, scale: { unrelated } }).catch((error) => {
       if (error.cause === 'load') fail(error);
       throw failure?.error ?? error;
     });
@@ -76,7 +76,7 @@ export const createEmbedder = async (app) => {
 
   return {
     model,
-    /** @type {() => Promise<{ width: number, unrelated: number, related: number }>} throws a 503 that says why not */
+    /** Gives what the encoder's `measure` does, or throws a 503 that says why not. */
     load,
     /** Why the model last failed to load, or null. */
     problem: () => failure?.error.message ?? null,

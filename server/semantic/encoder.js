@@ -1,5 +1,6 @@
+import { fluencyOf } from './fluency.js';
 import { silenceRuntime } from './models.js';
-import { PROBES } from './probes.js';
+import { DECOYS, PROBES } from './probes.js';
 import { dot, quantize, unit } from './vectors.js';
 import { chunkNote, proseOf, sentencesOf, splitWindow } from '../../core/chunks.js';
 
@@ -14,9 +15,6 @@ const STRAY_SHARE = 0.6;
 const MOST_STRAYS = 6;
 
 const average = (numbers) => numbers.reduce((sum, number) => sum + number) / numbers.length;
-
-/** An English model takes English at about four characters a token, German at three, and Chinese one by one. */
-const fluencyOf = (charactersPerToken) => Math.min(1, Math.max(0, (charactersPerToken - 1) / 3));
 
 /** Loads the library, which is slow and large, so the server does it only in worker threads. */
 export const importTransformers = async (cacheFolder) => {
@@ -75,6 +73,11 @@ export const loadEncoder = async (model) => {
   const tokenizer = await AutoTokenizer.from_pretrained(model.source, where);
 
   const tokensOf = (text) => tokenizer.encode(text, { add_special_tokens: false });
+  /** A word in a script that the model lacks is one token, however long, and counts here as spelt out. */
+  const countTokens = (word) => {
+    const tokens = tokensOf(word);
+    return tokens.includes(tokenizer.unk_token_id) ? word.length : tokens.length;
+  };
   const [opening, closing] = tokenizer.encode('');
   const room = Math.min(model.maxTokens, tokenizer.model_max_length) - 2;
 
@@ -110,8 +113,7 @@ export const loadEncoder = async (model) => {
 
     /** A query's vector, and the model's `fluency` in its language, from 0 to 1. */
     async embedQuery(text) {
-      const fluency = model.multilingual ? 1 : fluencyOf(text.length / (tokensOf(text).length || 1));
-      return { vector: await embedQuestion(text), fluency };
+      return { vector: await embedQuestion(text), fluency: model.multilingual ? 1 : fluencyOf(text, countTokens) };
     },
 
     /**
@@ -134,18 +136,24 @@ export const loadEncoder = async (model) => {
       };
     },
 
-    /** The model's width, and its usual similarity between a question and an `unrelated` or a `related` note. */
+    /**
+     * The model's width, its usual similarity between a question and an `unrelated` or a `related` note, and the
+     * vectors of the `decoys`.
+     */
     async measure() {
       const pairs = [];
       for (const [question, note] of PROBES) {
         pairs.push([await embedQuestion(question), await embed(tokensOf(model.passagePrefix + note))]);
       }
+      const decoys = [];
+      for (const decoy of DECOYS) decoys.push(await embedQuestion(decoy));
       const width = pairs[0][0].length;
       if (width > MAX_WIDTH) throw new Error(`Its vectors are ${width} wide, and at most ${MAX_WIDTH} are stored.`);
       const others = ([question], at) =>
         pairs.filter((_, other) => other !== at).map(([, note]) => dot(question, note));
       return {
         width,
+        decoys,
         unrelated: average(pairs.flatMap(others)),
         related: average(pairs.map(([question, note]) => dot(question, note))),
       };

@@ -1,5 +1,5 @@
 import { embedRange, readBody, readNotes, readPassages } from './passages.js';
-import { createScorer, CUT_OFF, meaningOf, rivalsOf } from './scoring.js';
+import { createScorer, CUT_OFF, inContext, meaningOf } from './scoring.js';
 import { dot, restore } from './vectors.js';
 import { hasPhrases, snippetOf } from '../../core/search/index.js';
 
@@ -10,6 +10,8 @@ const WINDOWS_READ = 150;
 /** The first keyword hits are read more fully, since an exact word can stand in a window that means something else. */
 const LEADING_HITS = 3;
 const WINDOWS_OF_A_LEADING_HIT = 60;
+/** The note at this rank by meaning stands for the crowd. */
+const CROWD_RANK = 10;
 /** Once something is relevant, what scores this share of the best is shown too. */
 const NEAR_THE_BEST = 0.5;
 
@@ -33,10 +35,10 @@ export const createRetriever = (app, embedder, indexes) => {
   const { db } = app;
 
   /** A leading hit that is still to be embedded, or too long to read whole, has its keyword passage embedded now. */
-  const readOnTheSpot = async (note, { query, weights, vector, scale }) => {
+  const readOnTheSpot = async (note, { query, weights, vector }, meaningHere) => {
     const body = await readBody(db, note);
     const passages = await embedRange(embedder, note, body, snippetOf(body, query, { weights }).passage);
-    return passages.map((passage) => ({ ...passage, meaning: meaningOf(dot(vector, restore(passage.vector)), scale) }));
+    return passages.map((passage) => ({ ...passage, meaning: meaningHere(dot(vector, restore(passage.vector))) }));
   };
 
   /**
@@ -54,33 +56,45 @@ export const createRetriever = (app, embedder, indexes) => {
       app.keywords.rank(vault.id, query, wanted * 10),
       indexes.of(vault.id),
     ]);
-    const scorer = createScorer(query, { weights, fluency, notes: vault.documentCount });
     const bm25 = new Map(hits.map(({ docId, score }) => [docId, score]));
 
     const isFiltered = query.tags.length + query.paths.length > 0;
-    const candidates = [...hits.slice(0, wanted), ...index.nearest(vector, wanted, isFiltered ? allows : undefined)];
+    const nearest = index.nearest(vector, wanted, isFiltered ? allows : undefined);
+    const scorer = createScorer(query, {
+      weights,
+      fluency,
+      notes: vault.documentCount,
+      noise: meaningOf(index.noiseOf(scale.decoys), scale),
+      crowd: meaningOf(nearest[CROWD_RANK - 1]?.similarity ?? scale.unrelated, scale),
+    });
+
+    const candidates = [...hits.slice(0, wanted), ...nearest];
     const notes = await readNotes(db, vault.id, [...new Set(candidates.map(({ docId }) => docId))]);
     const leading = hits.slice(0, LEADING_HITS).map(({ docId }) => docId);
 
     const windowsByNote = new Map();
+    const meaningIn = new Map();
     for (const docId of notes.keys()) {
+      const centre = index.centreOf(docId);
+      const ofNote = centre && dot(vector, centre);
+      const meaningHere = (similarity) => meaningOf(inContext(similarity, ofNote), scale);
+      meaningIn.set(docId, meaningHere);
       const windows = index.windowsOf(docId, vector).sort(descending('similarity'));
       for (const window of windows)
-        Object.assign(window, { meaning: meaningOf(window.similarity, scale), bm25: bm25.get(docId) ?? 0 });
+        Object.assign(window, { meaning: meaningHere(window.similarity), bm25: bm25.get(docId) ?? 0 });
       windowsByNote.set(docId, windows);
     }
     const isUnread = ({ docId, complete }) => !complete || windowsByNote.get(docId).length > WINDOWS_OF_A_LEADING_HIT;
     const unread = leading.flatMap((docId) => notes.get(docId) ?? []).filter(isUnread);
     const found = await Promise.all([
-      ...unread.map((note) => readOnTheSpot(note, { query, weights, vector, scale })),
+      ...unread.map((note) => readOnTheSpot(note, { query, weights, vector }, meaningIn.get(note.docId))),
       readPassages(db, notes, chooseWindows(windowsByNote, leading, scorer)),
     ]);
 
     const judge = ({ docId, text, start, chunk, meaning }) => {
       const { title, path } = notes.get(docId);
       if (!hasPhrases(query, { title, body: chunk.text })) return [];
-      const rivals = Math.max(1, rivalsOf(meaning, windowsByNote.get(docId)));
-      const facts = { meaning, rivals, coverage: scorer.coverageOf(`${title}\n${text}`), bm25: bm25.get(docId) ?? 0 };
+      const facts = { text, meaning, coverage: scorer.coverageOf(`${title}\n${text}`), bm25: bm25.get(docId) ?? 0 };
       return {
         docId,
         title,

@@ -8,6 +8,8 @@ const BYTES_PER_NOTE = 400;
 const SHORTLIST = 1000;
 const SHORTLIST_SHARE = 0.005;
 const WIDENING = 8;
+/** Noise is measured again once this share of the rows has changed. */
+const NOISE_LASTS = 0.1;
 
 const resized = (array, length) => {
   const next = new array.constructor(length);
@@ -28,6 +30,8 @@ export const createVectorIndex = (width) => {
   let owners = [];
   let live = 0;
   let filter = createSignFilter(width);
+  let noise = 0;
+  let changedRows = 0;
 
   const similarity = (query, row) => {
     const rows = values;
@@ -96,6 +100,7 @@ export const createVectorIndex = (width) => {
       const old = notes.get(docId);
       if (old) owners.fill(null, old.first, old.first + old.count);
       live -= old?.count ?? 0;
+      changedRows += old?.count ?? 0;
       notes.delete(docId);
       if (chunks.length === 0) return;
 
@@ -109,6 +114,7 @@ export const createVectorIndex = (width) => {
       }
       notes.set(docId, note);
       live += count;
+      changedRows += count;
     },
 
     /**
@@ -122,6 +128,16 @@ export const createVectorIndex = (width) => {
         : bestNear(query, limit);
       const ranked = [...best].sort((a, b) => b[1] - a[1]).slice(0, limit);
       return ranked.map(([{ docId }, value]) => ({ docId, similarity: value }));
+    },
+
+    /** The median similarity of the model's `decoys` to their nearest windows. It grows with the vault's breadth. */
+    noiseOf(decoys) {
+      if (changedRows > live * NOISE_LASTS) {
+        const nearest = (decoy) => [...bestNear(decoy, 1).values()].reduce((a, b) => Math.max(a, b), 0);
+        noise = Float32Array.from(decoys, nearest).sort()[decoys.length >> 1];
+        changedRows = 0;
+      }
+      return noise;
     },
 
     /** Every window of a note, as `{ docId, revision, chunkIndex, window, similarity }`. */

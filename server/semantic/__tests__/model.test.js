@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { cp } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { before, test } from 'node:test';
 
@@ -35,6 +36,30 @@ test("windows fit the model's input and leave no text unread, however dense the 
 test('a window carries its title and headings', () => {
   const [chunk] = chunkNote(`# Pets\n\n## Vet\n\n${`${DOG}\n\n`.repeat(12)}`);
   assert.equal(encoder.windowsOf({ ...chunk, title: 'Home' }).at(-1).caption, 'Home\nPets\nVet');
+});
+
+test('an English model is trusted with English, in part with German, and not with other scripts', async () => {
+  const fluencyIn = async (text) => (await encoder.embedQuery(text)).fluency;
+  assert.equal(await fluencyIn('catch my typos'), 1);
+  assert.equal(await fluencyIn('birthday present ideas'), 1);
+  const german = await fluencyIn('Wann wurde das Auto zuletzt gewartet?');
+  assert.ok(german > 0.1 && german < 0.6, `${german}`);
+  for (const text of ['土壤的酸碱度是多少', 'когда меняли масло', 'ดินในสวนเป็นกรดแค่ไหน'])
+    assert.ok((await fluencyIn(text)) < 0.05, text);
+});
+
+test('8-bit weights are used where there are some, and full ones otherwise', async (t) => {
+  const dtypeOf = async (model) => (await describeModel({ model })).dtype;
+  assert.equal(await dtypeOf(DEFAULT_MODEL), 'q8');
+  assert.equal(await dtypeOf('intfloat/multilingual-e5-small'), 'fp32');
+
+  const folder = await mkdtemp(join(tmpdir(), 'mdvault-model-'));
+  t.after(() => rm(folder, { recursive: true }));
+  await mkdir(join(folder, 'onnx'));
+  await writeFile(join(folder, 'onnx/model.onnx'), 'full');
+  assert.equal(await dtypeOf(folder), 'fp32');
+  await writeFile(join(folder, 'onnx/model_quantized.onnx'), 'small');
+  assert.equal(await dtypeOf(folder), 'q8');
 });
 
 test('a model that cannot load is named with the cause, everything else works, and it recovers', async (t) => {

@@ -16,13 +16,24 @@ describe('in a personal vault', () => {
     for (const [question, path] of Object.entries(household.questions)) {
       if ((await home.pathsFor(question))[0] !== path) missed.push(question);
     }
-    assert.ok(missed.length <= 4, missed.join('\n'));
+    assert.ok(missed.length <= 3, missed.join('\n'));
   });
 
   test('a note that shares no word with the question is found, which keywords cannot do', async () => {
     const query = 'dog vaccination';
     assert.deepEqual(await home.owner.ok('POST', '/search', { vaultId: home.vault.id, query }), []);
     assert.deepEqual(await home.pathsFor(query), ['Biscuit.md']);
+  });
+
+  test('a rambling, half-remembered question is answered though its note has none of its words', async () => {
+    const [first] = await home.pathsFor('something my boss said about moving up and earning a bit more next year');
+    assert.equal(first, 'Work/One to one.md');
+  });
+
+  test('a rare word finds its note by meaning, and gibberish finds nothing', async () => {
+    assert.deepEqual(await home.pathsFor('insomnia'), ['Sleep.md']);
+    assert.deepEqual(await home.pathsFor('wifi'), ['Home network.md']);
+    for (const query of ['asdfghjkl', 'zzzqqq xyzzy']) assert.deepEqual(await home.pathsFor(query), []);
   });
 
   test('unrelated questions get no matches', async () => {

@@ -84,3 +84,16 @@ test('memory stays level while one note is rewritten again and again', () => {
   for (let revision = 1; revision < 500; revision += 1) index.put('note', revision, [chunk]);
   assert.equal(index.bytes(), first);
 });
+
+test('noise is what most decoys find, and follows the notes as they come and go', () => {
+  const index = createVectorIndex(3);
+  const decoys = [0, 1, 2].map((axis) => new Float32Array(3).fill(1, axis, axis + 1));
+  const put = (docId, vector) => index.put(docId, 1, [{ chunkIndex: 0, vector: quantize(vector) }]);
+  assert.equal(index.noiseOf(decoys), 0);
+  put('answers one', decoys[0]);
+  assert.equal(index.noiseOf(decoys), 0);
+  put('answers another', decoys[1]);
+  assert.equal(index.noiseOf(decoys).toFixed(3), '1.000');
+  index.put('answers another', 2, []);
+  assert.equal(index.noiseOf(decoys), 0);
+});
