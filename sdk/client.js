@@ -33,7 +33,8 @@ const buildRequest = ({ method, path }, { etag, data, ...fields }, type = 'appli
   return { address, method, headers, body: JSON.stringify(fields) };
 };
 
-const readAnswer = async (response, { as, accept }) => {
+const readAnswer = async (response, { as, accept, onHeaders }) => {
+  if (response.ok) onHeaders?.(response.headers);
   const type = response.headers.get('content-type') ?? '';
   if (response.status === 204) return undefined;
   if (response.ok && as) {
@@ -59,8 +60,8 @@ const readAnswer = async (response, { as, accept }) => {
 /**
  * An API client with one method for each operation: `client.updateDocument({ id, etag, body }, options)`. Path
  * parameters come from the one object, `etag` becomes If-Match, `data` is a raw body, and the rest is the query or the
- * JSON body. Options are `timeout` (0 for none), `signal`, the `type` of `data`, and for an answer that is not JSON
- * `accept` (its type), or `as`: 'bytes' or 'stream'.
+ * JSON body. Options are `timeout` (0 for none), `signal`, `onHeaders`, the `type` of `data`, and for an answer that is
+ * not JSON `accept` (its type), or `as`: 'bytes' or 'stream'.
  * Every failure is a VaultError, with status 0 when no server answered.
  *
  * @param {object} settings

@@ -19,6 +19,8 @@ export interface CallOptions {
   accept?: string;
   /** The content type of `data`. */
   type?: string;
+  /** Gets the headers of a successful answer, before its body has arrived. */
+  onHeaders?: (headers: Headers) => void;
 }
 
 export interface Session {

@@ -291,7 +291,13 @@ export interface Operations {
 
   /** `GET /vaults/:id/changes`. What changed after `cursor`, oldest first. While `more` is true, ask again with the new cursor. */
   getChanges(
-    input: { id: string; cursor?: string; have?: number },
+    input: {
+      id: string;
+      cursor?: string;
+      have?: number;
+      /** Asks for smaller pages. */
+      limit?: number;
+    },
     options?: CallOptions,
   ): Promise<{
     changes: {
@@ -692,6 +698,8 @@ export interface Operations {
       }[];
       cursor?: string;
       have?: number;
+      /** Asks for smaller pages. */
+      limit?: number;
     },
     options?: CallOptions,
   ): Promise<{

@@ -11,13 +11,19 @@ const isTime = (text) => addFormats.get('date-time').validate(text) && new Date(
 const createValidator = (options) =>
   addFormats(new Ajv({ useDefaults: true, allowUnionTypes: true, ...options })).addFormat('date-time', isTime);
 
+/** Compiling every schema would take half of the time to build the server. Ajv keeps what it has compiled. */
+const onFirstUse = (ajv, schema) => (data) => {
+  const validate = ajv.compile(schema);
+  return validate(data) || { error: validate.errors };
+};
+
 /** Sets how requests are parsed and validated. */
 export const readRequests = (app) => {
   // A body is never coerced: that would store `{ "body": null }` as an empty note.
   const exact = createValidator({ discriminator: true });
   // With strict numbers, Ajv reads `1e400` as Infinity and then skips its maximum.
   const coercing = createValidator({ coerceTypes: 'array', strictNumbers: false });
-  app.setValidatorCompiler(({ schema, httpPart }) => (httpPart === 'body' ? exact : coercing).compile(schema));
+  app.setValidatorCompiler(({ schema, httpPart }) => onFirstUse(httpPart === 'body' ? exact : coercing, schema));
 
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (_request, bytes) => {

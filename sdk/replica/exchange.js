@@ -3,7 +3,7 @@ import { nextBatch, packBatch, settle } from './outbox.js';
 import { parsePage, resolveRows, storePage } from './pages.js';
 import { startOver } from './recovery.js';
 import { setHead } from './store.js';
-import { FEED_TYPE, seqOf } from '../../core/feed.js';
+import { FEED_NEXT, FEED_TYPE, seqOf } from '../../core/feed.js';
 import { unreachable } from '../client.js';
 
 const PAGE_TIMEOUT_MS = 120_000;
@@ -19,7 +19,15 @@ export const createExchange = (context, view) => {
   // The most changes in a request, once a larger one has failed.
   let limit;
 
-  const fetchPage = async (cursor, have) => parsePage(await client.getChanges({ id, cursor, have }, options()));
+  /** Asks for a page. `next` gives the cursor of the one after it, if any, as soon as the headers are in. */
+  const ask = (cursor, have) => {
+    let tell;
+    const next = new Promise((resolve) => (tell = resolve));
+    const onHeaders = (headers) => tell(headers.get(FEED_NEXT));
+    const page = client.getChanges({ id, cursor, have }, { ...options(), onHeaders }).then(parsePage);
+    page.catch(() => tell());
+    return { cursor, page, next };
+  };
 
   /** Gives a request a moment to leave, so that the server works on it while this thread is busy storing. */
   const letLeave = (request) =>
@@ -29,28 +37,29 @@ export const createExchange = (context, view) => {
       request.then(end, end);
     });
 
-  /** Stores `first` and the pages after it, fetching each while the one before is stored. */
+  /** Stores `first` and the pages after it, asking for each while the one before still arrives. */
   const follow = async (first, batch = []) => {
     const results = first.results ?? [];
-    for (let page = first; head();) {
+    for (let page = first, ahead; head();) {
       const { cursor, have } = head();
       let resolved = resolveRows(context, view, head(), page, batch);
       if (!resolved) {
-        page = await fetchPage(cursor, 0);
+        page = await ask(cursor, 0).page;
         resolved = resolveRows(context, view, head(), page, batch);
       }
       if (!resolved) throw unreachable("The server's answer lacks a note's text.");
-      const coming = page.more ? fetchPage(page.cursor, have) : undefined;
-      if (coming) await letLeave(coming);
+      const coming = page.more && (ahead?.cursor === page.cursor ? ahead : ask(page.cursor, have));
       await context.watchStorage(storePage(context, view, page, resolved, results));
       if (!coming) return;
-      page = await coming;
+      const next = await coming.next;
+      ahead = next ? ask(next, have) : undefined;
+      page = await coming.page;
     }
   };
 
   const pull = async () => {
     await view.load();
-    await follow(await fetchPage(head().cursor, head().have));
+    await follow(await ask(head().cursor, head().have).page);
   };
 
   /** Marks the next changes as sent before they are, so that no later edit folds into one that may have arrived. */

@@ -1,6 +1,8 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 
+import { FEED_NEXT } from '../../core/feed.js';
+
 const YEAR_SECONDS = 365 * 24 * 60 * 60;
 const PREFLIGHT_SECONDS = 2 * 60 * 60;
 
@@ -9,7 +11,7 @@ const PREFLIGHT_SECONDS = 2 * 60 * 60;
 const ANY_ORIGIN = {
   origin: '*',
   methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-  exposedHeaders: ['etag', 'retry-after'],
+  exposedHeaders: ['etag', 'retry-after', FEED_NEXT],
   maxAge: PREFLIGHT_SECONDS,
 };
 

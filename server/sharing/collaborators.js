@@ -2,6 +2,7 @@ import { standingNotes } from './reader.js';
 import { VaultError } from '../../core/errors.js';
 import { userByEmail } from '../accounts/users.js';
 import { inChunks } from '../database/chunks.js';
+import { prepared } from '../database/prepared.js';
 import { notFound } from '../errors.js';
 import { seed } from '../realtime/outside.js';
 
@@ -50,15 +51,21 @@ export const removeCollaborator = async (app, docId, userId) => {
   announce(app, docId, userId);
 };
 
+const invitationsOf = prepared((db, userId) =>
+  db.selectFrom('collaborators').select('docId').where('userId', '=', userId),
+);
+
 /** The notes that others share with a user. Nothing in a row tells of the rest of the owner's vault. */
-export const sharedWith = (app, userId) =>
-  app.reader.withTitles(
+export const sharedWith = async (app, userId) => {
+  if ((await invitationsOf(app.db, userId)).length === 0) return [];
+  return app.reader.withTitles(
     standingNotes(app.db)
       .innerJoin('collaborators', 'collaborators.docId', 'entries.id')
       .select(['collaborators.role', 'users.displayName as ownerName', 'entries.crdtEpoch', 'entries.etag'])
       .where('collaborators.userId', '=', userId)
       .orderBy('entries.id'),
   );
+};
 
 /** Nudges collaborators' devices when a note that is shared with them changes or goes. */
 export const nudgeCollaborators = (app) => {

@@ -65,9 +65,10 @@ const [FOR_DEVICES, FOR_OTHERS] = [true, false].map(queriesFor);
  * @param {object} request
  * @param {number} [request.have] the device holds every text up to this counter, so those are left out
  * @param {[number, number]} [request.own] so are the texts after the first counter and up to the second: it sent them
+ * @param {number} [request.limit] entries, if fewer are wanted
  * @param {boolean} [request.isDevice] the page is for `asFeed`, not `asJson`
  */
-export const readPage = async (app, vaultId, { cursor = '', have = 0, own = [0, 0], isDevice = false }) => {
+export const readPage = async (app, vaultId, { cursor = '', have = 0, limit, own = [0, 0], isDevice = false }) => {
   const queries = isDevice ? FOR_DEVICES : FOR_OTHERS;
   const values = [vaultId, seqOf(cursor), have, ...own];
   const sizes = await queries.sizes(app.db, ...values);
@@ -75,7 +76,7 @@ export const readPage = async (app, vaultId, { cursor = '', have = 0, own = [0, 
 
   // One statement reads entries and texts, so they agree whatever is written meanwhile. A last page has no upper bound:
   // it must also hold an entry that has moved on since its size was read.
-  const [fitting, overflow] = inBatches(sizes, PAGE_BYTES);
+  const [fitting, overflow] = inBatches(sizes, PAGE_BYTES, limit);
   const entries = await queries.entries(app.db, ...values, overflow ? fitting.at(-1).seq : Number.MAX_SAFE_INTEGER);
   const unparsed = entries.filter(({ bytes, outline }) => bytes && !outline);
   await app.outlines.fill(unparsed.map((entry) => Object.assign(entry, { vaultId })));

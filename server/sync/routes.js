@@ -2,7 +2,7 @@ import { readBatch } from './batches.js';
 import { checkCursor, cursorSchema as cursor, findFork } from './cursors.js';
 import { asFeed, asJson, readPage } from './feed.js';
 import { replay } from './replay.js';
-import { FEED_BATCH, FEED_TYPE } from '../../core/feed.js';
+import { FEED_BATCH, FEED_NEXT, FEED_TYPE } from '../../core/feed.js';
 import { LIMITS } from '../../core/limits.js';
 import { Document, Entry } from '../documents/present.js';
 import { NOTE_REQUEST_BYTES } from '../documents/routes/notes.js';
@@ -13,6 +13,7 @@ const FORK_REQUEST_BYTES = 8 * 1024 * 1024;
 const oneOf = (...names) => ({ type: 'string', enum: names });
 const counter = { ...integer, minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
 const path = { ...string, maxLength: 2 * LIMITS.pathBytes };
+const place = { cursor, have: counter, limit: { ...counter, minimum: 1, description: 'Asks for smaller pages.' } };
 
 const Change = object(
   {
@@ -53,14 +54,17 @@ export default async (app) => {
     const { changes, bodies } = readBatch(bytes);
     request.bodies = bodies;
     // A device packs a batch before it knows its cursor, which therefore comes in the address.
-    return { changes, cursor: request.query.cursor, have: Number(request.query.have ?? 0) };
+    const { cursor: after, have, limit } = request.query;
+    return { changes, cursor: after, have: have && Number(have), limit: limit && Number(limit) };
   });
 
   /** Devices ask for `FEED_TYPE`, which leaves out the texts that they hold. Anyone else gets whole documents. */
-  const sendPage = async ({ headers, vault }, reply, { cursor: after, have, own, results }) => {
+  const sendPage = async ({ headers, vault }, reply, { cursor: after, have, limit, own, results }) => {
     reply.headers({ 'cache-control': 'no-store', vary: 'accept' });
-    if (headers.accept !== FEED_TYPE) return { ...asJson(await readPage(app, vault.id, { cursor: after })), results };
-    const found = await readPage(app, vault.id, { cursor: after, have, own, isDevice: true });
+    if (headers.accept !== FEED_TYPE)
+      return { ...asJson(await readPage(app, vault.id, { cursor: after, limit })), results };
+    const found = await readPage(app, vault.id, { cursor: after, have, limit, own, isDevice: true });
+    if (found.more) reply.header(FEED_NEXT, found.cursor);
     return reply.type(`${FEED_TYPE}; charset=utf-8`).send(asFeed({ ...found, results }));
   };
 
@@ -82,12 +86,13 @@ export default async (app) => {
       operationId: 'getChanges',
       summary: 'What changed after `cursor`, oldest first. While `more` is true, ask again with the new cursor.',
       params: params('id'),
-      querystring: object({}, { cursor, have: counter }),
+      querystring: object({}, place),
       response: { 200: object(page) },
     },
     async handler(request, reply) {
-      await checkCursor(app.db, request.vault, request.query.cursor);
-      return sendPage(request, reply, { cursor: request.query.cursor, have: request.query.have });
+      const { cursor: after, have, limit } = request.query;
+      await checkCursor(app.db, request.vault, after);
+      return sendPage(request, reply, { cursor: after, have, limit });
     },
   });
 
@@ -98,7 +103,7 @@ export default async (app) => {
       operationId: 'replayChanges',
       summary: 'Apply queued changes in order, each at most once, and get what changed after `cursor`.',
       params: params('id'),
-      body: object({ changes: { ...array(Change), maxItems: FEED_BATCH } }, { cursor, have: counter }),
+      body: object({ changes: { ...array(Change), maxItems: FEED_BATCH } }, place),
       response: { 200: object({ ...page, results: array(Result) }) },
     },
     async handler(request, reply) {

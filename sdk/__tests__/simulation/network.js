@@ -29,7 +29,9 @@ const responseOf = ({ statusCode: status, rawPayload, headers }) => ({
  * A network on which nothing moves until the run says so. Each packet is a request or a reply on its way; `deliver`
  * takes it one step, and the others lose, repeat or damage it.
  */
-export const createNetwork = ({ server, log }, watch) => {
+export const createNetwork = ({ server, random, log }, watch) => {
+  // In some runs even these small vaults take several pages.
+  const paging = random.chance(0.3) ? `limit=${2 + random.below(3)}&` : '';
   const sockets = new Set();
   let packets = [];
   let unsubscribe;
@@ -61,7 +63,7 @@ export const createNetwork = ({ server, log }, watch) => {
           signal.addEventListener('abort', () => reject(signal.reason));
           const request = {
             method,
-            url: address.slice(SERVER_URL.length),
+            url: address.slice(SERVER_URL.length).replace('/changes?', `/changes?${paging}`),
             headers,
             payload: body && Buffer.from(body),
           };
