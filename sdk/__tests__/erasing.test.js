@@ -78,6 +78,14 @@ it('spares a text that reached the trash after the device last looked', async ()
   assert.deepEqual([trashOf(here), (await here.vault.readNote(id)).body], [['Secret.md'], 'unseen']);
 });
 
+it('keeps the trash on a device whose clock is years ahead', async () => {
+  const { device, id } = await withTrash();
+  const ahead = await device({ now: () => Date.now() + 1000 * DAY_MS });
+  await ahead.replica.tidy();
+  await ahead.vault.restoreNote(id);
+  assert.equal((await ahead.notes())['Secret.md'], 'a secret');
+});
+
 it('lets go of a text that was erased through the API', async () => {
   const { account, vaultId, there, id } = await withTrash();
   await account.ok('DELETE', `/vaults/${vaultId}/trash/${id}`);

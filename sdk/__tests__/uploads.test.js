@@ -4,6 +4,7 @@ import { it } from 'node:test';
 import fc from 'fast-check';
 
 import { isReplay, useRig } from './support/rig.js';
+import { VaultError } from '../../core/errors.js';
 import { FEED_BATCH, FEED_TYPE } from '../../core/feed.js';
 import { EMPTY_OUTBOX, readOutbox, writeOutbox } from '../replica/stored.js';
 
@@ -76,6 +77,14 @@ it('sends one batch at a time, and repeats nothing when killed with a reply unst
 
   await phone.sync();
   assert.deepEqual([await phone.notes(), await (await device()).notes(), mostOpen], [expected, expected, 1]);
+});
+
+it('gets through a line that is too slow for a whole batch', async () => {
+  const { phone, expected, onServer } = await withQueue(40);
+  const timeOut = () => Promise.reject(new VaultError(0, 'timeout', 'The server took too long to answer.'));
+  phone.intercept = (_, init, send) => (init.body?.length > 4000 ? timeOut() : send());
+  for (let round = 0; round < 3; round += 1) await phone.sync();
+  assert.deepEqual(await onServer(), expected);
 });
 
 it('carries any text up and down unchanged', async () => {

@@ -2,12 +2,6 @@ import { createFiles } from './files.js';
 import { createNotes } from './notes.js';
 import { createOrganising } from './organising.js';
 import { entryOf, isInTrash } from './overlay.js';
-import { LIMITS } from '../../core/limits.js';
-
-const TRASH_MS = LIMITS.trashDays * 24 * 60 * 60_000;
-
-/** Whether a deleted row has been in the trash for as long as the server keeps it. */
-export const hasExpired = ({ timestamp }, { deletedAt }) => deletedAt < timestamp(-TRASH_MS);
 
 /** A vault as screens use it. It starts loading at once: the first screen's rows, then the rest. */
 export const openVault = (context, view) => {
@@ -33,7 +27,7 @@ export const openVault = (context, view) => {
     trash: () =>
       view
         .all()
-        .filter((row) => isInTrash(row) && !hasExpired(context, row))
+        .filter(isInTrash)
         .sort((a, b) => (a.deletedAt < b.deletedAt ? 1 : -1))
         .map(entryOf),
     ...notes,

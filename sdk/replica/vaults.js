@@ -2,7 +2,6 @@ import { fileKey } from './files.js';
 import { retry, textsOf } from './outbox.js';
 import { newHead, setHead } from './store.js';
 import { partTokensOf } from './stored.js';
-import { hasExpired } from './vault.js';
 import { unreachable } from '../client.js';
 
 const LAST_SYNC_PRECISION_MS = 60_000;
@@ -77,19 +76,11 @@ export const dropDeleted = async (context) => {
   }
 };
 
-/** Frees the room of expired trash, of attachments that are gone, and of whatever an interrupted write left behind. */
+/** Frees the room of attachments that are gone, and of whatever an interrupted write left behind. */
 export const tidy = async (context) => {
   const { store } = context;
   const views = await store.read(() => Object.keys(store.root.vaults).map(context.viewOf));
-  for (const view of views) {
-    await view.load();
-    await store.update((next) => {
-      const isQueued = ({ id }) => next.outbox.changes.some(({ docId }) => docId === id);
-      const expired = [...view.listing.rows.values()].filter((row) => hasExpired(context, row) && !isQueued(row));
-      if (next.root.vaults[view.vaultId])
-        view.listing.write(next, view.vaultId, new Map(expired.map(({ id }) => [id])));
-    });
-  }
+  for (const view of views) await view.load();
 
   const rowsOf = ({ listing }) => [...listing.rows.values()];
   await store.read(async () => {

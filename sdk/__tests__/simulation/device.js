@@ -29,7 +29,6 @@ export const createDevice = async (world, { name, user, tabs: tabCount = 1, sett
     name,
     user,
     phone,
-    skewMs,
     isOnline: true,
 
     /** Starts the app. `editors` are the notes that are open, each with the text that it shows. */

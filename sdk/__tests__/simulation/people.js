@@ -123,16 +123,15 @@ export const PEOPLE = [
     await device.undos.pop()?.undo();
   }),
 
-  act(1.5, 'restores', async ({ random, device, vault, log }) => {
-    // A wrong clock changes which of the trash is shown.
-    const note = device.skewMs === 0 && random.pick(vault.trash().sort(byPath));
+  act(1.5, 'restores', async ({ random, vault, log }) => {
+    const note = random.pick(vault.trash().sort(byPath));
     if (!note) return;
     log(note.path);
     await vault.restoreNote(note.id);
   }),
 
-  act(1, 'erases', async ({ random, ledger, device, vault, log }) => {
-    const note = device.skewMs === 0 && random.pick(vault.trash().sort(byPath));
+  act(1, 'erases', async ({ random, ledger, vault, log }) => {
+    const note = random.pick(vault.trash().sort(byPath));
     if (!note) return;
     log(note.path);
     ledger.condemn((await vault.readNote(note.id)).body);
