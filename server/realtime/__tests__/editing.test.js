@@ -7,10 +7,11 @@ import * as Y from 'yjs';
 import { backUp, base64, joinNote, shareNote, until } from './support.js';
 import { LIMITS } from '../../../core/limits.js';
 import { startServer } from '../../__tests__/harness.js';
+import { startReceiver } from '../../outbound/__tests__/receiver.js';
 import { COMPACT_EVERY } from '../log.js';
 
 let server;
-before(async () => (server = await startServer()));
+before(async () => (server = await startServer({ MDVAULT_ALLOW_HOSTS: '127.0.0.1' })));
 after(() => server.close());
 
 const pairOn = async (body) => {
@@ -77,6 +78,19 @@ test('the body follows by itself, under the name of whoever typed last', async (
   const entry = server.app.db.selectFrom('entries').select(['size', 'authorId']).where('id', '=', note.id);
   await until(async () =>
     assert.deepEqual({ ...(await entry.executeTakeFirst()) }, { size: 2, authorId: guest.user.id }),
+  );
+});
+
+test('a guest’s typing fires the owner’s webhook', async (t) => {
+  const { bob, owner, note } = await pairOn('a');
+  const { url, requests } = await startReceiver(t);
+  await owner.ok('POST', '/webhooks', { url, events: ['document.updated'], secret: 'a secret of the receiver' });
+  await bob.insert(1, 'b');
+  await until(() =>
+    assert.deepEqual(
+      requests.map(({ body }) => JSON.parse(body).documentId),
+      [note.id],
+    ),
   );
 });
 
