@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { countTerms, foldText, parseQuery, snippetOf, termsOf } from '../index.js';
+import { countTerms, foldText, highlightsIn, parseQuery, snippetOf, termsOf } from '../index.js';
 import { anyText, forAll, textFrom } from './support.js';
 import { foldTraceably } from '../search/fold.js';
 
@@ -92,7 +92,45 @@ test('a snippet and its passage lie where most of the words meet', () => {
 test('a match in frontmatter or in a link’s address is shown when there is no other', () => {
   assert.deepEqual(marked('---\nauthor: Basho\n---\nFrog', 'basho'), ['Basho']);
   assert.deepEqual(marked('[a pond](https://example.com/frog)', 'frog'), ['frog']);
-  assert.equal(snippetOf('---\na: b\n---\n# Opening\nwords', parseQuery('title')).snippet, 'Opening words');
+  assert.equal(snippetOf('---\na: b\n---\n# Opening\nwords', parseQuery('title')).snippet, 'Opening · words');
+});
+
+test('frontmatter is not shown for a note whose title matches', () => {
+  const body = '---\ntitle: Haiku\n---\nAn old pond';
+  assert.equal(snippetOf(body, parseQuery('haiku'), { title: 'Haiku' }).snippet, 'An old pond');
+  assert.deepEqual(highlightsIn('Crème haikus', parseQuery('creme hai')), [
+    [0, 5],
+    [6, 12],
+  ]);
+});
+
+test('the first mention in prose is shown, before the opening heading, addresses and link definitions', () => {
+  const body = [
+    '# Graph',
+    'See [the guide](https://example.com/graph) or <a href="graph.html">this</a>.',
+    "[graph]: graph.md 'The graph'",
+    'The [[graph-view|graph]] shows links.',
+    'Graph, graph and graph again.',
+  ].join('\n\n');
+  assert.equal(snippetOf(body, parseQuery('graph')).snippet, 'The graph shows links.');
+});
+
+test('a passage is a list item, a table row, or a heading with the block beneath it', () => {
+  const body =
+    '## Tools\n\nKept dry.\n\n- rake\n- hoe | fork\n- spade\n\n| Crop | Sown |\n|---|---|\n| Leek<br/> | May |\n';
+  const found = (input) => {
+    const { passage, snippet } = snippetOf(body, parseQuery(input));
+    return [body.slice(...passage), snippet];
+  };
+  assert.deepEqual(found('hoe'), ['- hoe | fork', 'hoe | fork']);
+  assert.deepEqual(found('leek'), ['| Leek<br/> | May |', 'Leek · May']);
+  assert.deepEqual(found('tools'), ['## Tools\n\nKept dry.', 'Tools · Kept dry.']);
+});
+
+test('a passage starts at a sentence or a line shortly before its match', () => {
+  const lead = (body) => body.slice(snippetOf(body, parseQuery('leek')).passage[0], -'Leek'.length);
+  assert.equal(lead(`${'Dig the bed over once more. '.repeat(40)}Leek`), 'Dig the bed over once more. '.repeat(14));
+  assert.equal(lead(`${'dig\n'.repeat(40)}Leek`), 'dig\n'.repeat(5));
 });
 
 test('a phrase is marked whole, and a word is not marked inside another', () => {

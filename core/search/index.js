@@ -3,5 +3,5 @@ export { hasPhrases } from './matches.js';
 export { parseQuery, passesFilters } from './query.js';
 export { rankNotes } from './rank.js';
 export { searchNotes } from './results.js';
-export { snippetOf } from './snippet.js';
+export { highlightsIn, snippetOf } from './snippet.js';
 export { countTerms, countTermsInSteps, TERMS_VERSION, termsOf } from './terms.js';

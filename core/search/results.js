@@ -33,7 +33,7 @@ export const searchNotes = async (query, { index, readNotes, limit = DEFAULT_LIM
         title: note.title,
         path: note.path,
         score,
-        ...snippetOf(body, query, { weights }),
+        ...snippetOf(body, query, { weights, title: note.title }),
       });
     }
   }

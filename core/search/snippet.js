@@ -1,76 +1,54 @@
 import { contentStart } from '../markdown/frontmatter.js';
 import { splitsPair } from '../text.js';
 import { foldTraceably } from './fold.js';
-import { findClause, findPhrase } from './matches.js';
+import { findPassage, PASSAGE_LENGTH } from './passage.js';
+import { bestSpan, findMatches, whole } from './spans.js';
 
 const SNIPPET_LENGTH = 160;
-const PASSAGE_LENGTH = 1200;
-// Words this close together are taken to be about one thing.
-const NEIGHBOURHOOD = 400;
 const LEAD_IN = 40;
-const PHRASE_WEIGHT = 100;
-const REPEAT_WEIGHT = 0.01;
 const ELLIPSIS = '…';
-const PARAGRAPH_BREAK = /\n\s*?\n/;
-const LINK = /!?\[([^[\]\n]{0,200})\]\([^()\s]{0,500}\)/g;
-const MARKUP =
-  /^[ \t]{0,16}(?:#{1,6} |> ?|[-*+] (?:\[.\] )?)|\*\*|`+|\\(?=[_*[\]#|<>])|!?\[\[|\]\]|[-|:]{0,2}-{3,}[-|: ]*/gm;
+const PARTING = '\v';
 
-const whole = (text, index) => (splitsPair(text, index) ? index - 1 : index);
+/** Turns Markdown into a line to read. Cells, list items and headings are parted by a dot. Other HTML stays as text. */
+const TIDYING = [
+  [/!?\[([^[\]\n]{0,200})\]\([^()\s]{0,500}\)/g, '$1'],
+  [/^\[(?!\^)[^\n\]]{1,100}\]: .*|^```\w*/gm, ''],
+  [/<\/?(?:br|p|span|d[ltd]|[ou]l|li|t(?:able|head|body|[rdh]))(?: [^<>]{0,200}|\/)?>/g, ' '],
+  [/(?<=\[\[)[^[\]|\n]{1,200}\|/g, ''],
+  [/^[ \t]{0,16}\|.*/gm, (row) => row.replace(/(?<!\\)\|/g, PARTING)],
+  [/^#{1,6} (.*)/gm, `${PARTING}$1${PARTING}`],
+  [/^[ \t]{0,16}[-*+] (?:\[.\] )?/gm, PARTING],
+  [/^[ \t]{0,16}> ?|\*\*|`+|\\(?=[_*[\]#|<>])|!?\[\[|\]\]|:?-{3,}:?/gm, ''],
+];
 
-/** Every match in folded text, in order. A word that fills this very note says less about where to look in it. */
-const findMatches = (folded, query, weights) => {
-  const matches = [];
-  const add = (ranges, weight) => {
-    const source = { weight: weight / Math.sqrt(1 + Math.log(ranges.length)), inWindow: 0 };
-    for (const [start, end] of ranges) matches.push({ start, end, source });
-  };
-  query.phrases.forEach((phrase) => add(findPhrase(folded, phrase), PHRASE_WEIGHT));
-  query.clauses.forEach((clause) => add(findClause(folded, clause), clause.weight * (weights?.get(clause.term) ?? 1)));
-  return matches.sort((a, b) => a.start - b.start);
+/** What the matches cover of the original text between `from` and `to`. Those that touch are joined. */
+const rangesOf = (matches, originalOffset, from, to) => {
+  const ranges = [];
+  for (const match of matches) {
+    const start = Math.max(originalOffset(match.start), from);
+    if (start >= to) break;
+    const end = Math.min(originalOffset(match.end), to);
+    const previous = ranges.at(-1);
+    if (previous && start <= previous[1]) previous[1] = Math.max(previous[1], end);
+    else if (start < end) ranges.push([start, end]);
+  }
+  return ranges;
 };
 
-/** The span of the matches that fit in `width` and weigh most. Different words count for more than repeats. */
-const bestSpan = (matches, width) => {
-  let best = { score: -1 };
-  let score = 0;
-  let first = 0;
-  matches.forEach(({ end, source }, last) => {
-    score += source.inWindow++ ? source.weight * REPEAT_WEIGHT : source.weight;
-    for (; first < last && end - matches[first].start > width; first += 1) {
-      const left = matches[first].source;
-      score -= --left.inWindow ? left.weight * REPEAT_WEIGHT : left.weight;
-    }
-    if (score > best.score + 1e-9) best = { score, start: matches[first].start, end };
-  });
-  return best;
-};
-
-/** The paragraphs that hold a span, cut to length around it. */
-const passageAround = (text, start, end) => {
-  const room = Math.max(PASSAGE_LENGTH - (end - start), 0);
-  const after = text
-    .slice(end, end + room)
-    .split(PARAGRAPH_BREAK, 1)[0]
-    .trimEnd().length;
-  const before = text
-    .slice(Math.max(start - Math.max(room - after, room >> 1), 0), start)
-    .split(PARAGRAPH_BREAK)
-    .pop()
-    .trimStart().length;
-  const from = start - before + Number(splitsPair(text, start - before));
-  return [from, whole(text, Math.min(end + after, from + PASSAGE_LENGTH))];
-};
-
-const findPassage = (text, query, weights) => {
+/** Where a query matches in a short text such as a title, as `[start, end]` in order. */
+export const highlightsIn = (text, query) => {
   const { folded, originalOffset } = foldTraceably(text);
-  const matches = findMatches(folded, query, weights);
-  if (matches.length === 0) return undefined;
-  const { start, end } = bestSpan(matches, NEIGHBOURHOOD);
-  return passageAround(text, originalOffset(start), originalOffset(end));
+  return rangesOf(findMatches(folded, query), originalOffset, 0, text.length);
 };
 
 const oneLine = (text) => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+
+const tidyLine = (markdown) =>
+  TIDYING.reduce((text, rule) => text.replace(...rule), markdown)
+    .split(PARTING)
+    .map(oneLine)
+    .filter(Boolean)
+    .join(' · ');
 
 /** At most 160 characters of one line, with the best matches and a little before them, cut between words. */
 const cutSnippet = (line, query, weights) => {
@@ -93,15 +71,8 @@ const cutSnippet = (line, query, weights) => {
     to = space >= Math.max(last, to - LEAD_IN) ? space : whole(line, to - 1);
   }
 
-  const highlights = [];
-  for (const match of matches) {
-    const start = Math.max(originalOffset(match.start), from) - from + opening.length;
-    if (start >= to - from + opening.length) break;
-    const end = Math.min(originalOffset(match.end), to) - from + opening.length;
-    const previous = highlights.at(-1);
-    if (previous && start <= previous[1]) previous[1] = Math.max(previous[1], end);
-    else if (start < end) highlights.push([start, end]);
-  }
+  const shift = opening.length - from;
+  const highlights = rangesOf(matches, originalOffset, from, to).map(([start, end]) => [start + shift, end + shift]);
   return { snippet: opening + line.slice(from, to) + (to < line.length ? ELLIPSIS : ''), highlights };
 };
 
@@ -111,22 +82,22 @@ const cutSnippet = (line, query, weights) => {
  * @param {import('./query.js').Query} query
  * @param {object} [options]
  * @param {Map<string, number>} [options.weights] the rarity of the query's terms
+ * @param {string} [options.title] the note's title
  * @param {[number, number]} [options.passage] a passage that was chosen some other way
  * @returns {{ snippet: string, highlights: [number, number][], passage: [number, number] }} `highlights` are in the
  *   snippet and `passage` is in the body
  */
-export const snippetOf = (body, query, { weights, passage: chosen } = {}) => {
+export const snippetOf = (body, query, { weights, title = '', passage: chosen } = {}) => {
   const start = contentStart(body);
-  // Frontmatter is shown only when nothing else matches.
+  // Frontmatter is shown only when nothing else says why the note matches.
+  const inFrontmatter = () =>
+    highlightsIn(title, query).length > 0 ? undefined : findPassage(body.slice(0, start), query, weights);
   const passage = chosen ??
     findPassage(body.slice(start), query, weights)?.map((offset) => start + offset) ??
-    findPassage(body.slice(0, start), query, weights) ?? [
-      start,
-      whole(body, Math.min(start + PASSAGE_LENGTH, body.length)),
-    ];
+    inFrontmatter() ?? [start, whole(body, Math.min(start + PASSAGE_LENGTH, body.length))];
 
   const source = body.slice(...passage);
-  const tidy = cutSnippet(oneLine(source.replace(LINK, '$1').replace(MARKUP, '')), query, weights);
+  const tidy = cutSnippet(tidyLine(source), query, weights);
   // The match may lie in what was tidied away, such as the address of a link.
   const raw = tidy.highlights.length === 0 && cutSnippet(oneLine(source), query, weights);
   return { ...(raw && raw.highlights.length > 0 ? raw : tidy), passage };

@@ -7,6 +7,7 @@ export * from './useAsOwner';
 export * from './useCopy';
 export * from './useDiscardGuard';
 export * from './useForm';
+export * from './useLater';
 export * from './useLoad';
 export * from './useNoteActions';
 export * from './useRemembered';

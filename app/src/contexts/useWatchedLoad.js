@@ -1,6 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { useLater } from './useLater';
 import { useLoad } from './useLoad';
 import { DeviceService } from '../services';
 
@@ -12,18 +13,11 @@ const AGAIN_MS = 2000;
  */
 export const useWatchedLoad = (load) => {
   const navigation = useNavigation();
-  const onTop = useIsFocused();
   const { data, error, loading, reload } = useLoad(load);
 
   useEffect(() => navigation.addListener('focus', reload), [navigation, reload]);
   useEffect(() => DeviceService.onNetwork(reload), [reload]);
-
-  useEffect(() => {
-    if (!onTop || loading || error) return undefined;
-    const timer = setTimeout(reload, AGAIN_MS);
-
-    return () => clearTimeout(timer);
-  }, [error, loading, onTop, reload]);
+  useLater(!loading && !error, AGAIN_MS, reload);
 
   return { data, error, reload };
 };

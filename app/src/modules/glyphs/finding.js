@@ -1,1 +1,6 @@
-export const finding = {};
+export const finding = {
+  meaning: 'creation-outline',
+  phrase: 'format-quote-open',
+  send: 'arrow-up',
+  unlimited: 'infinity',
+};

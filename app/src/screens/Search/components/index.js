@@ -1,0 +1,6 @@
+export * from './Guide';
+export * from './Indexing';
+export * from './NoMatches';
+export * from './Problem';
+export * from './Results';
+export * from './Suggestions';
