@@ -42,6 +42,8 @@ export const buildServer = async (settings, { now = Date.now } = {}) => {
     ...transportOptions(settings),
     logger: { level: settings.logLevel, serializers: LOGGED, stream: process.stderr },
     logController: new LogController({ disableRequestLogging: true }),
+    // Loading the features can take over the default 10 s on a small or busy machine.
+    pluginTimeout: 0,
   });
   const { db, transact, notices, close } = await openDatabase(settings, app.log).catch((error) => {
     const variable = settings.databaseUrl && error.syscall !== 'mkdir' ? 'MDVAULT_DATABASE_URL' : 'MDVAULT_DATA';
