@@ -119,3 +119,21 @@ it('takes a retried conflict for the copy that another device has brought back',
   const expected = { 'A.md': 'theirs', 'A (conflict).md': 'mine' };
   assert.deepEqual([await onServer(), await phone.notes(), phone.replica.queue], [expected, expected, []]);
 });
+
+it('shows a note that a restore brings back, after its text had joined another note', onSqlite, async (t) => {
+  const { device, ids, vaultId, onServer } = await rig.scene({ 'Plan.md': 'old' });
+  const [phone, laptop] = [await device(), await device()];
+  const restore = await copyDataFolder(t);
+  await laptop.vault.deleteNote(ids['Plan.md']);
+  await laptop.vault.eraseNotes([ids['Plan.md']]);
+  await laptop.vault.createNote({ path: 'Plan.md', body: 'new' });
+  await laptop.sync();
+  await phone.edit(ids['Plan.md'], 'new');
+  await phone.sync();
+
+  await restore();
+  await phone.sync();
+  await phone.replica.recoverVault(vaultId);
+  assert.deepEqual(await onServer(), { 'Plan.md': 'old', 'Plan (conflict).md': 'new' });
+  assert.deepEqual(await phone.notes(), await onServer());
+});

@@ -43,7 +43,9 @@ export const createNotes = (context, view) => {
   // Where the notes that were opened lately were, in case one is saved after it has vanished.
   const lastPaths = new Map();
 
-  const find = (id) => view.get(store.outbox.aliases.findLast(([from]) => from === id)?.[1] ?? id);
+  /** A note, or if it is gone the one that its text joined. A restore from backup can bring it back. */
+  const find = (id) =>
+    view.get(view.get(id)?.text ? id : (store.outbox.aliases.findLast(([from]) => from === id)?.[1] ?? id));
   const textOf = async (row) => (await readTexts(context, view, [row.text]))[0];
   const liveText = (row) =>
     isLiveText(context, view, row) ? context.live.read(liveNoteOf(view.vaultId, row)) : undefined;

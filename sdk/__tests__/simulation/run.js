@@ -19,6 +19,7 @@ const RUNS_PER_SERVER = 500;
 /**
  * Adds to a run. Every hook is optional and gets the world.
  * @typedef {object} Extension
+ * @property {number} [steps] in each run
  * @property {object} [settings] for every device's `openReplica`
  * @property {(world: object) => Promise<void>} [setUp] may call `world.addDevice({ user })`
  * @property {{ weight: number, run: (world: object) => unknown }[]} [actions] the others weigh about 250 together
@@ -144,7 +145,7 @@ const runSeed = async (seed, server, extension, log) => {
       ...(random.chance(0.15) ? SERVER_MISHAPS : []),
       ...(extension.actions ?? []),
     ];
-    for (let step = 0; step < STEPS; step += 1) {
+    for (let step = 0; step < (extension.steps ?? STEPS); step += 1) {
       await random.weighted(actions).run(world);
       await world.rest();
     }
