@@ -25,7 +25,8 @@ export const createStore = ({ storage, lock, newId, isShared, prepare, onCommit 
   let closed = false;
 
   const readBlobs = (tokens) => storage.read(tokens.map((token) => BLOB + token));
-  const writeBlobs = (blobs) => storage.write(blobs.map(([token, value]) => [BLOB + token, value]));
+  const pairsOf = (blobs) => blobs.map(([token, value]) => [BLOB + token, value]);
+  const writeBlobs = (blobs) => storage.write(pairsOf(blobs));
   // What cannot be removed now only takes room until the next tidying.
   const removeBlobs = (tokens) => storage.remove(tokens.map((token) => BLOB + token)).catch(() => {});
 
@@ -66,9 +67,9 @@ export const createStore = ({ storage, lock, newId, isShared, prepare, onCommit 
     await adopt(json, root, await outboxOf(root), new Map());
   };
 
-  const writeRoot = async (json) => {
+  const writeRoot = async (json, blobs = []) => {
     try {
-      await storage.write([[ROOT, json]]);
+      await storage.write([...pairsOf(blobs), [ROOT, json]]);
     } catch (error) {
       // A write that reports failure may still have happened.
       if ((await storage.read([ROOT]))[0] !== json) throw Object.assign(error, { isUndone: true });
@@ -78,15 +79,17 @@ export const createStore = ({ storage, lock, newId, isShared, prepare, onCommit 
   const commit = async ({ root, outbox }, { blobs, parsed, displaced }) => {
     const json = JSON.stringify(root);
     try {
-      await writeBlobs(blobs).catch((error) => Promise.reject(Object.assign(error, { isUndone: true })));
-      await writeRoot(json);
+      if (!storage.isAtomic)
+        await writeBlobs(blobs).catch((error) => Promise.reject(Object.assign(error, { isUndone: true })));
+      await writeRoot(json, storage.isAtomic ? blobs : []);
     } catch (error) {
       if (error.isUndone) await removeBlobs(blobs.map(([token]) => token));
       throw error;
     }
     await adopt(json, root, outbox, parsed);
     onCommit(blobs.length > 0);
-    await removeBlobs(displaced());
+    // Nothing points at these any more, so no one has to wait for them to go.
+    removeBlobs(displaced());
   };
 
   const store = {

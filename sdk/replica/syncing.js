@@ -37,10 +37,10 @@ export const createSyncing = (context) => {
   };
 
   const round = async ({ everything, nudges }) => {
-    await store.read(() => {});
     // While the server is out of reach only the heads are tried, so that edits go on folding.
     const heads = everything || !board.isHealthy() ? await fetchHeads(context) : undefined;
     if (heads) board.reached(heads);
+    else await store.read(() => {});
     const failures = [];
     for (const id of Object.keys(store.root.vaults)) {
       await syncVault(id, heads?.get(id), nudges.get(id)).catch((error) => {

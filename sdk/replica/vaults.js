@@ -42,12 +42,13 @@ export const noteVault = (next, { id, name }) => {
  */
 export const fetchHeads = async (context) => {
   const { store, client, newId, timestamp } = context;
-  const known = await store.read(() => Object.keys(store.root.vaults));
-  const { vaults, deleted, shared, plan } = (await client.getHeads({}, { signal: context.signal })) ?? {};
+  const known = Object.keys(store.root.vaults);
+  const [answer] = await Promise.all([client.getHeads({}, { signal: context.signal }), store.read(() => {})]);
+  const { vaults, deleted, shared, plan } = answer ?? {};
   if (![vaults, deleted, shared].every(Array.isArray)) throw unreachable('Something other than your server answered.');
   const heads = new Map(vaults.map((vault) => [vault.id, vault]));
 
-  const update = store.update((next) => {
+  const takeIn = (next) => {
     // A vault that was deleted here while this answer travelled is not brought back by it.
     for (const vault of vaults) if (!known.includes(vault.id) || next.root.vaults[vault.id]) noteVault(next, vault);
     for (const id of known.filter((each) => !heads.has(each) && next.root.vaults[each])) {
@@ -61,8 +62,10 @@ export const fetchHeads = async (context) => {
     }
     const isStale = !next.root.lastSyncAt || next.root.lastSyncAt < timestamp(-LAST_SYNC_PRECISION_MS);
     if (isStale || next.root !== store.root) next.root = { ...next.root, lastSyncAt: timestamp() };
-  });
-  await context.watchStorage(update);
+    return next.root !== store.root;
+  };
+  // Most answers change nothing, which a trial shows without a turn at the storage.
+  if (takeIn({ root: store.root, outbox: store.outbox })) await context.watchStorage(store.update(takeIn));
   return heads;
 };
 

@@ -2,6 +2,7 @@
  * Where a device keeps text. Each key is written whole or not at all; nothing is promised across keys until the call
  * resolves.
  * @typedef {object} Storage
+ * @property {boolean} [isAtomic] it does promise that a write stores all of its keys or none
  * @property {(keys: string[]) => Promise<(string | undefined)[]>} read
  * @property {(pairs: [string, string][]) => Promise<void>} write
  * @property {(keys: string[]) => Promise<void>} remove

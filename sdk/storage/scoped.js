@@ -20,6 +20,7 @@ export const isStorageError = (error) => /^storage_/.test(error?.code) && !error
 export const scopeStorage = (storage, scope) => {
   const inScope = (key) => scope + key;
   return {
+    isAtomic: storage.isAtomic,
     read: async (keys) => (keys.length ? storage.read(keys.map(inScope)).catch(explain) : []),
     write: async (pairs) => {
       if (pairs.length) await storage.write(pairs.map(([key, value]) => [inScope(key), value])).catch(explain);

@@ -26,7 +26,7 @@ const mode = values.shared ? ['--shared'] : [];
 
 const onRun = (seed, error) => {
   if (error) console.error(`Seed ${seed} failed.`);
-  else if (seed % 500 === 0) console.error(`Reached seed ${seed}.`);
+  else if (seed % 100 === 0) console.error(`Reached seed ${seed}.`);
 };
 
 const runHere = async () => {
