@@ -1,4 +1,4 @@
-import { findNotes } from './catalog/finder.js';
+import { createFinder } from './catalog/finder.js';
 import { createLinks } from './catalog/links.js';
 import { compareText, createRecords, firstSorted, isNote, toEntry } from './catalog/records.js';
 import { createTree } from './catalog/tree.js';
@@ -24,12 +24,12 @@ const newestFirst = (a, b) => compareText(b.entry.updatedAt, a.entry.updatedAt) 
 /** An in-memory index of one vault's names, folders, tags and links. It holds no note bodies. */
 export const createCatalog = () => {
   const records = createRecords();
-  const { byId, defineIndex } = records;
+  const { byId, defineIndex, memo } = records;
   const paths = defineIndex(({ key }) => [key]);
   const tagged = defineIndex(({ entry }) => entry.tags?.flatMap((tag) => [...ancestorsOf(tag), tag]) ?? []);
 
-  const recent = (count = DEFAULT_COUNT) =>
-    firstSorted([...byId.values()].filter(isNote), count, newestFirst).map(toEntry);
+  const notes = () => memo('notes', () => [...byId.values()].filter(isNote));
+  const recent = (count = DEFAULT_COUNT) => firstSorted(notes(), count, newestFirst).map(toEntry);
 
   return {
     /** Adds a {@link CatalogEntry} or replaces the one with its id. The entry must not be changed afterwards. */
@@ -43,7 +43,7 @@ export const createCatalog = () => {
     /** Every tag with its number of notes, most used first. `a/b` also counts for `a`. */
     tags: () =>
       [...tagged.all()]
-        .map(([tag, notes]) => ({ tag, count: notes.size }))
+        .map(([tag, { size }]) => ({ tag, count: size }))
         .sort((a, b) => b.count - a.count || compareText(a.tag, b.tag)),
     /** The notes with a tag or one nested under it, newest first. */
     withTag: (tag) => [...tagged.get(normalizeTag(tag))].sort(newestFirst).map(toEntry),
@@ -51,7 +51,7 @@ export const createCatalog = () => {
     recent,
     /** Notes by a part of their name, best first. With nothing typed, the recent ones. */
     find: (partOfName, count = DEFAULT_COUNT) =>
-      partOfName.trim() ? findNotes(byId.values(), partOfName, count) : recent(count),
+      partOfName.trim() ? memo('finder', () => createFinder(notes()))(partOfName, count) : recent(count),
 
     ...createTree(records),
     ...createLinks(records, paths),

@@ -49,13 +49,14 @@ test('vault images show, also offline, and a remote image is fetched only on a t
     },
   );
   const device = await stage.device({ account, path: pathOf(notes[0]) });
-  const { preview } = editorOn(device.page);
+  const { box, preview } = editorOn(device.page);
   let fetched = 0;
   await device.context.route('https://pictures.example/**', (route) => {
     fetched += 1;
     return route.fulfill({ body: PICTURE, contentType: 'image/svg+xml' });
   });
 
+  await assertWidths(box.locator('img[src]'), [40, 40]);
   await device.button('Preview').tap();
   await preview.getByText('lost.png (not in this vault)').waitFor();
   await assertWidths(preview.locator('img'), [40, 40]);
@@ -141,10 +142,10 @@ test('the graph is limited by hops, pans, zooms and opens a note', async () => {
   const before = await device.button('C').boundingBox();
   await page.mouse.move(before.x + 4, before.y + 4);
   await page.mouse.down();
-  await page.mouse.move(before.x + 24, before.y + 34, { steps: 2 });
+  await page.mouse.move(before.x - 8, before.y - 12, { steps: 2 });
   await page.mouse.up();
   const after = await device.button('C').boundingBox();
-  assert.deepEqual([after.x - before.x, after.y - before.y].map(Math.round), [20, 30]);
+  assert.deepEqual([after.x - before.x, after.y - before.y].map(Math.round), [-12, -16]);
 
   const wide = await gap();
   await device.button('Zoom out').tap();

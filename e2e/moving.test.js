@@ -46,6 +46,7 @@ test('a zip keeps its folders and attachments, and importing it twice adds nothi
 
   await device.pickFiles('Choose files', { 'vault.zip': zip });
   await device.text('Imported 2 notes and 1 attachment.').waitFor();
+  await device.text('Recent').waitFor();
   await device.pickFiles('Import more', { 'broken.zip': zip.subarray(0, 40), 'vault.zip': zip });
   await device.text('Imported 0 notes. 3 were already here. Skipped 1.').waitFor();
   await device.page.getByText('not a readable zip').waitFor();

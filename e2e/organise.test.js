@@ -41,6 +41,9 @@ test('one tap gives a new note that takes typing at once', async () => {
   await device.field('Note text').and(device.page.locator(':focus')).waitFor();
   await device.page.keyboard.type('A thought');
   await serverHolds({ 'Untitled 2.md': 'A thought', 'Untitled.md': 'Earlier' });
+
+  await device.button('Back').click();
+  await serverHolds({ 'A thought.md': 'A thought', 'Untitled.md': 'Earlier' });
 });
 
 test('nested tags narrow the list step by step', async () => {

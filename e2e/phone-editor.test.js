@@ -8,7 +8,7 @@ import { eventually, setStage } from './support/index.js';
 import { createClient, createMemoryStorage, openReplica } from '../sdk/index.js';
 
 register('./editor/appModules.js', import.meta.url);
-const { createSession, readForEditing } = await import('../app/src/screens/Editor/modules/session.js');
+const { createSession } = await import('../app/src/screens/Editor/modules/session.js');
 const { WORDS } = await import('../app/src/modules/wording/index.js');
 
 const DELAY_MS = 40;
@@ -27,7 +27,7 @@ const openOnPhone = async (t, bodies) => {
   const events = [];
   const session = createSession({
     deliver: (message) => webView.call('deliver', message),
-    note: await readForEditing(replica, vaultId, note.id),
+    note: await replica.vault(vaultId).readNote(note.id),
     onEvent: (event) => events.push(event),
     replica,
     vaultId,

@@ -115,6 +115,31 @@ test('what was typed in the last second is kept on leaving, and on reloading', a
   await holds(note, 'left, reloaded');
 });
 
+test('a long note reopens where it was left', async () => {
+  const lines = Array.from({ length: 400 }, (_, n) => `Line ${n}`);
+  const { device, editor, page } = await openFirstNote(stage, { 'Long.md': lines.join('\n\n') });
+  const last = editor.box.getByText('Line 399');
+
+  // The place is recorded once scrolling has rested, which nothing on screen tells.
+  await eventually(async () => {
+    await editor.press('Control+End');
+    await page.waitForTimeout(1000);
+    await page.reload();
+    await device.button('History').waitFor();
+    await last.waitFor({ timeout: 5000 });
+  });
+});
+
+test('a padded table is drawn compactly, except at the caret, and keeps its text', async () => {
+  const table = '| Bed      | pH  |\n|----------|-----|\n| North    | 6.5 |';
+  const { editor, holds, note } = await openFirstNote(stage, { 'Beds.md': table });
+  await editor.shows('| Bed | pH  |\n|---|---|\n| North | 6.5 |');
+
+  await editor.append('!');
+  await editor.shows('| Bed | pH  |\n|---|---|\n| North    | 6.5 |!');
+  await holds(note, `${table}!`);
+});
+
 test('a save that fails says so, holds the user back, and succeeds once there is room', async () => {
   const { device, editor, holds, note, page } = await openFirstNote(stage, { 'A.md': 'kept' });
   await device.text('Saved').waitFor();

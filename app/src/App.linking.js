@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { addEventListener, getLinkingURL } from 'expo-linking';
 
 import { appPathOf, settledPlace } from './modules';
@@ -49,7 +49,13 @@ export const linkingFor = (home) => ({
   config,
   getInitialURL: launchPath,
   getPathFromState: (state) => BASE + pathOf(state),
-  getStateFromPath: (link) => getStateFromPath(appPathOf(link, BASE), { ...config, initialRouteName: home }),
+  getStateFromPath: (link) => {
+    const state = getStateFromPath(appPathOf(link, BASE), { ...config, initialRouteName: home });
+    // The address bar would show this path as it is, without the app's folder, and a reload would then miss the app.
+    if (state) delete findFocusedRoute(state).path;
+
+    return state;
+  },
   // Links arrive here as paths already, because a share link's server must not be cut off as a prefix.
   prefixes: [''],
   subscribe: (listener) => {

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { createCatalog, stemOf } from '../index.js';
-import { forAll } from './support.js';
+import { forAll, textFrom } from './support.js';
 
 const note = (path, more) => ({
   id: path,
@@ -115,6 +115,20 @@ test('a part of a name finds notes, the closest first', () => {
     ['brulee cre', 'pud', ''].map((part) => catalog.find(part, 1)[0].path),
     ['Crème brûlée.md', 'Unrelated.md', 'Unrelated.md'],
   );
+});
+
+test('the best few for a name typed letter by letter are the first of a full ranking', () => {
+  const name = textFrom(['a', 'b', 'é', ' ', '-'], 6);
+
+  forAll(fc.array(name, { maxLength: 12, size: 'max' }), name, (titles, typed) => {
+    const notes = titles.map((title, index) => note(`${index}.md`, { title }));
+    const catalog = catalogOf(...notes);
+    for (let end = 1; end <= typed.length; end += 1) {
+      const part = typed.slice(0, end);
+      const ranking = catalogOf(...notes).find(part, 99);
+      assert.deepEqual(catalog.find(part, 2), ranking.slice(0, 2));
+    }
+  });
 });
 
 test('the graph reaches as many hops as asked, along links in either direction', () => {

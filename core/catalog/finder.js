@@ -1,5 +1,5 @@
 import { stemOf } from '../paths.js';
-import { compareText, firstSorted, isNote } from './records.js';
+import { compareText, firstSorted, withoutExtension } from './records.js';
 import { foldText } from '../search/fold.js';
 
 const RANK = { exact: 0, start: 1, wordStart: 2, inside: 3, words: 4, path: 5, letters: 6, none: 7 };
@@ -22,26 +22,53 @@ const hasAll = (text, words) => words.every((word) => text.includes(word));
 
 /** Folded once per record, which lasts as long as its names do. */
 const spellingsOf = (record) => {
+  if (record.spellings) return record.spellings;
   const { path, title, aliases = [] } = record.entry;
-  record.spellings ??= { names: [title ?? '', stemOf(path), ...aliases].map(foldText), path: foldText(path) };
+  const names = [...new Set([title ?? '', stemOf(path), ...aliases].map(foldText))];
+  record.spellings = { lines: ['', ...names].join('\n'), names, path: foldText(withoutExtension(path)) };
   return record.spellings;
 };
 
-/** The best notes for a part of a title, file name, alias or path, whatever its case and accents. */
-export const findNotes = (records, partOfName, count) => {
-  const text = foldText(partOfName.trim());
-  const words = text.split(/\s+/);
-  const query = { text, words, letters: [...words.join('')] };
+const rankOf = (record, query) => {
+  const { names, path } = spellingsOf(record);
+  let rank = RANK.none;
+  for (const name of names) rank = Math.min(rank, rankName(name, query));
+  return rank > RANK.path && hasAll(path, query.words) ? RANK.path : rank;
+};
 
-  const matches = [];
-  for (const record of records) {
-    if (!isNote(record)) continue;
-    const { names, path } = spellingsOf(record);
-    let rank = RANK.none;
-    for (const name of names) rank = Math.min(rank, rankName(name, query));
-    if (rank > RANK.path && hasAll(path, words)) rank = RANK.path;
-    if (rank < RANK.none) matches.push({ record, rank, length: names[0].length });
-  }
-  const byFit = (a, b) => a.rank - b.rank || a.length - b.length || compareText(a.record.key, b.record.key);
-  return firstSorted(matches, count, byFit).map(({ record }) => record.entry);
+/** Each keeps the notes of the best ranks, down to some rank. The first that keeps enough spares the costlier ones. */
+const SIEVES = [
+  (record, { start }) => spellingsOf(record).lines.includes(start),
+  (record, { text }) => spellingsOf(record).lines.includes(text),
+  (record, query) => rankOf(record, query) < RANK.none,
+];
+
+/** Finds the best of `notes` for a part of a title, file name, alias or path, whatever its case and accents. */
+export const createFinder = (notes) => {
+  const lastKept = new Map();
+
+  // A further letter can only narrow what a sieve kept.
+  const sift = (sieve, query) => {
+    const last = lastKept.get(sieve);
+    const kept = (last && query.text.startsWith(last.text) ? last.kept : notes).filter((note) => sieve(note, query));
+    lastKept.set(sieve, { kept, text: query.text });
+    return kept;
+  };
+
+  return (partOfName, count) => {
+    const text = foldText(withoutExtension(partOfName.trim()));
+    const words = text.split(/\s+/);
+    const query = { text, words, letters: [...words.join('')], start: `\n${text}` };
+
+    let kept;
+    SIEVES.some((sieve) => (kept = sift(sieve, query)).length >= count);
+    const matches = kept.map((record) => ({
+      record,
+      rank: rankOf(record, query),
+      length: record.spellings.names[0].length,
+    }));
+
+    const byFit = (a, b) => a.rank - b.rank || a.length - b.length || compareText(a.record.key, b.record.key);
+    return firstSorted(matches, count, byFit).map(({ record }) => record.entry);
+  };
 };

@@ -1,10 +1,8 @@
 import { folderOf, foldName, nameOf } from '../paths.js';
-import { compareText, isNote, toEntry } from './records.js';
+import { compareText, isNote, toEntry, withoutExtension } from './records.js';
 
-const NOTE_EXTENSION = /\.md$/i;
 const RELATIVE = /^\.\.?\//;
 
-const withoutExtension = (text) => text.replace(NOTE_EXTENSION, '');
 /** What a link has in common with everything that it can resolve to. */
 const lastName = (text) => withoutExtension(nameOf(foldName(text)));
 const isShorter = (a, b) => (a.key.length - b.key.length || compareText(a.key, b.key)) < 0;
@@ -103,7 +101,9 @@ export const createLinks = ({ byId, defineIndex, memo }, paths) => {
      * @returns {{ nodes: object[], edges: { from: string, to: string }[] }}
      */
     graph: ({ around, hops = 1 } = {}) => {
-      const nodes = around ? neighbourhood(byId.get(around), hops) : new Set([...byId.values()].filter(isNote));
+      const reached = around ? [...neighbourhood(byId.get(around), hops)] : [...byId.values()].filter(isNote);
+      // In path order, so that every device draws the same picture.
+      const nodes = new Set(reached.sort((a, b) => compareText(a.key, b.key)));
       const edges = [...nodes].flatMap((from) =>
         [...targetsOf(from)]
           .filter((to) => to !== from && nodes.has(to))

@@ -10,6 +10,9 @@ const IMAGE_FILE = /\.(?:avif|bmp|gif|jpe?g|png|svg|webp)$/i;
 const IMAGE_WIDTH = /(?:^|\|)(\d{1,4})(?:x\d{1,4})?$/;
 const OUTSIDE = { target: '_blank', rel: 'noopener noreferrer nofollow' };
 
+/** Whether an embedded file is shown as a picture. */
+export const isImagePath = (path) => IMAGE_FILE.test(path);
+
 const escapeHtml = (text) => documentParser().utils.escapeHtml(String(text));
 
 /** An opening tag. Attributes that are null, undefined or false are left out. */
@@ -61,7 +64,7 @@ const INLINE_RULES = {
       : element('span', { class: 'tag' }, content),
 
   wikilink: ({ meta: { link } }, options) =>
-    link.embed && IMAGE_FILE.test(link.target)
+    link.embed && isImagePath(link.target)
       ? vaultImage(link.target, link.alias ?? '', options)
       : `${openVaultLink(link, options)}${escapeHtml(labelOf(link))}</a>`,
 

@@ -20,6 +20,9 @@ const useTheme = (choice) => {
   useEffect(() => {
     HostService.paintBackdrop(token('$colorBase'), theme);
   }, [theme]);
+  useEffect(() => {
+    HostService.followTheme(choice);
+  }, [choice]);
 
   return theme;
 };

@@ -10,6 +10,7 @@ export * from './useForm';
 export * from './useLater';
 export * from './useLoad';
 export * from './useNoteActions';
+export * from './useNoteToEdit';
 export * from './useRemembered';
 export * from './useServerVaults';
 export * from './useSyncNews';

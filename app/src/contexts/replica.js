@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useApp } from './app';
+import { hasSheetOpen } from '../modules';
 
 const views = new WeakMap();
 
@@ -24,10 +25,8 @@ export const useReplica = (select) => {
 
   const subscribe = useCallback(
     (notify) => {
-      const stops = [
-        replica.subscribe(() => navigation.isFocused() && notify()),
-        navigation.addListener('focus', notify),
-      ];
+      const isInView = () => navigation.isFocused() || hasSheetOpen((navigation.getParent() ?? navigation).getState());
+      const stops = [replica.subscribe(() => isInView() && notify()), navigation.addListener('focus', notify)];
 
       return () => stops.forEach((stop) => stop());
     },

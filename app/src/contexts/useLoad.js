@@ -10,6 +10,7 @@ export const useLoad = (load) => {
   const [result, setResult] = useState({});
 
   useEffect(() => {
+    if (!load) return undefined;
     let current = true;
     Promise.resolve()
       .then(load)

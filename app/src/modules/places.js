@@ -14,6 +14,9 @@ const settledRoute = ({ name, params = {}, state }, skipped = ONE_OFF_PARAMS) =>
   state: state && { index: state.index, routes: state.routes.map((tab) => settledRoute(tab, [...skipped, 'vaultId'])) },
 });
 
+/** Whether a sheet is on top, so that the screen beneath shows through its veil. */
+export const hasSheetOpen = ({ routes }) => PASSING_ROUTES.has(routes.at(-1).name);
+
 /** A navigation state without its sheets and one-off parameters: what a reload or a relaunch comes back to. */
 export const settledPlace = ({ routes }) => {
   const kept = routes.filter(({ name }) => !PASSING_ROUTES.has(name)).map((route) => settledRoute(route));

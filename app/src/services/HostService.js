@@ -1,4 +1,5 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance } from 'react-native';
 
 /** What differs between the phone app and the page that a server serves. */
 export const HostService = {
@@ -10,6 +11,9 @@ export const HostService = {
 
   /** A phone runs one copy of the app. */
   onOtherWindow: () => () => {},
+
+  /** Gives the keyboard, pickers and share sheet the theme that was chosen in the app. */
+  followTheme: (choice) => Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
 
   paintBackdrop: (color) => setBackgroundColorAsync(color),
 };

@@ -30,6 +30,9 @@ export const HostService = {
     return () => window.removeEventListener('storage', listener);
   },
 
+  /** A browser's own controls follow the backdrop. */
+  followTheme: () => {},
+
   paintBackdrop: (color, theme) =>
     Object.assign(document.documentElement.style, { backgroundColor: color, colorScheme: theme }),
 };

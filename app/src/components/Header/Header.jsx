@@ -23,7 +23,7 @@ export const Header = ({ actions, back = true, title }) => {
       <BlurView intensity={60} style={style.fill} tint={token('$theme')} />
       <View style={[style.fill, style.veil]} />
       <View row style={style.bar}>
-        <View row style={[style.side, !title && style.balanced]}>
+        <View row style={[style.side, style.balanced]}>
           {back && (
             <IconButton icon={GLYPHS.back} label={WORDS.back} onPress={() => navigation.goBack()} variant="primary" />
           )}
@@ -37,7 +37,7 @@ export const Header = ({ actions, back = true, title }) => {
             (title ?? <Wordmark />)
           )}
         </View>
-        <View row style={[style.side, style.actions, !title && (actions ? style.twoButtons : style.balanced)]}>
+        <View row style={[style.side, style.actions, actions ? style.twoButtons : style.balanced]}>
           {actions}
         </View>
       </View>

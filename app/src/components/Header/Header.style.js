@@ -9,8 +9,8 @@ export const style = StyleSheet.create({
   bar: { height: '$headerHeight', paddingHorizontal: 10 },
   side: { flexGrow: 1, minWidth: '$touchSize' },
   actions: { justifyContent: 'flex-end' },
-  // Equal sides centre the wordmark. On the smallest phones the left one gives way.
-  balanced: { flexBasis: '$touchSize * 2', flexShrink: 1 },
+  // Equal sides centre the title. When room is short, the left one gives way first.
+  balanced: { flexBasis: '$touchSize * 2', flexShrink: 10_000 },
   twoButtons: { minWidth: '$touchSize * 2' },
   title: { flexShrink: 1, paddingHorizontal: '$spaceXS' },
 });

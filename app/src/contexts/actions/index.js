@@ -4,6 +4,7 @@ export * from './createVault';
 export * from './exportChanges';
 export * from './exportVault';
 export * from './move';
+export * from './openNote';
 export * from './remove';
 export * from './rename';
 export * from './saveFile';

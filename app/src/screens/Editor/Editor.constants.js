@@ -18,6 +18,9 @@ export const FORMAT_NAMES = [
   'redo',
 ];
 
+/** The marks of headings, quotes, lists and tasks at the start of a line. */
+export const BLOCK_MARKS = /^(?:[>#*+-]+ +|\d+[.)] +|\[.\] +)+/;
+
 /** Notes further back in the stack than this give up their web views, and get new ones when they come back. */
 export const MOST_WEB_VIEWS = 4;
 

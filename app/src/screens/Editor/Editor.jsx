@@ -1,22 +1,19 @@
 import PropTypes from 'prop-types';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { Opening, OpenNote } from './components';
-import { readForEditing } from './modules/session';
 import { ErrorState, Screen } from '../../components';
-import { useApp, useLoad } from '../../contexts';
+import { useNoteToEdit } from '../../contexts';
 import { WORDS } from '../../modules';
 
 export const Editor = ({ navigation, route: { params } }) => {
-  const { replica } = useApp();
   const { noteId, vaultId } = params;
 
   // When the open text moves to another note, as in a conflict, the route follows it and nothing is reopened.
   const [moved, setMoved] = useState({});
   const openedId = moved.to === noteId || moved.via === noteId ? moved.from : noteId;
 
-  const read = useCallback(() => readForEditing(replica, vaultId, openedId), [openedId, replica, vaultId]);
-  const { data: note, error, reload } = useLoad(read);
+  const { data: note, error, reload } = useNoteToEdit(vaultId, openedId);
 
   const handleMove = (id) => {
     setMoved({ from: openedId, to: id, via: noteId });

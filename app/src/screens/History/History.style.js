@@ -5,4 +5,5 @@ export const style = StyleSheet.create({
   list: { width: 360 },
   fill: { flex: 1, minWidth: 0 },
   footer: { gap: '$spaceS', padding: '$viewOffset', paddingTop: '$spaceS' },
+  rule: { marginTop: '$spaceM' },
 });

@@ -8,12 +8,13 @@ let mockPage;
 
 // The web view cannot run here. This one speaks its protocol, a tick late as a phone's would.
 jest.mock('../surface/Surface', () => {
-  const { useEffect, useImperativeHandle, useState } = require('react');
+  const { useEffect, useState } = require('react');
   const { createPage } = require('./support');
 
   return function Surface({ onMessage, ref, ...props }) {
     const [page] = useState(() => createPage((message) => queueMicrotask(() => onMessage(message))));
-    useImperativeHandle(ref, () => ({ deliver: page.deliver }));
+    // As Expo's wrapper does: it fills an empty ref, and never clears it.
+    ref.current ??= { deliver: page.deliver };
     useEffect(() => page.greet(), [page]);
     mockPage = Object.assign(page, { props });
     return null;
@@ -75,6 +76,17 @@ test('a full device says "Not saved", and the text is saved on a retry', async (
   AsyncStorage.multiSet = multiSet;
   await press(/^Not saved\./);
   await holds('pH 5');
+});
+
+test('a web view that the system ended is replaced, and the new one has the unsaved text', async () => {
+  const { holds } = await open({ 'Soil.md': 'pH' });
+  const ended = mockPage;
+  await write(' 6');
+  await act(async () => ended.props.dom.onRenderProcessGone());
+  await waitFor(() => expect(mockPage !== ended && mockPage.text()).toBe('pH 6'));
+
+  await write('.5');
+  await holds('pH 6.5');
 });
 
 test('the formatting bar takes the toolbar’s place while typing, and sends its commands', async () => {

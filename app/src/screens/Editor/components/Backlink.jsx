@@ -6,10 +6,13 @@ import { style } from './Backlink.style';
 import { Row, Text } from '../../../components';
 import { useApp, useLoad } from '../../../contexts';
 import { GLYPHS } from '../../../modules';
+import { BLOCK_MARKS } from '../Editor.constants';
 
 /** Of the words before the link, only as many are kept as leave it in view on a phone. */
 const LEAD_IN = 36;
-const BLOCK_MARKS = /^(?:[>#*+-]+ +|\d+\. +|\[.\] +)+/;
+const INLINE_MARKS = /\*\*|==|~~|`|!?\[\[(?:[^[\]|]*\|)?|\]\]|\]\([^)]*\)?|!?\[(?=[^[\]]*\]\()/g;
+
+const wordsOf = (markdown) => markdown.replace(INLINE_MARKS, '').replace(/\s+/g, ' ');
 
 const readLinkingLine = async (vault, source, targetId) => {
   const [body = ''] = await vault.readBodies([source.id]);
@@ -19,10 +22,11 @@ const readLinkingLine = async (vault, source, targetId) => {
   if (!link) return undefined;
 
   const { highlight, text } = lineAround(body, link);
-  const before = [...text.slice(0, highlight[0]).replace(BLOCK_MARKS, '')];
+  const before = [...wordsOf(text.slice(0, highlight[0]).replace(BLOCK_MARKS, ''))];
+  const leadIn = before.slice(-LEAD_IN).join('');
   return {
-    after: text.slice(highlight[1]),
-    before: (before.length > LEAD_IN ? '…' : '') + before.slice(-LEAD_IN).join(''),
+    after: wordsOf(text.slice(highlight[1])),
+    before: before.length > LEAD_IN ? leadIn.replace(/^\w* ?/, '…') : leadIn,
     label: link.alias ?? link.target,
     passage: [link.start, link.end],
   };

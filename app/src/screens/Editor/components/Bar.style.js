@@ -8,5 +8,5 @@ export const style = StyleSheet.create({
   count: { paddingHorizontal: '$spaceXS' },
   fill: { flex: 1 },
   start: { alignItems: 'flex-start', flex: 1 },
-  end: { borderColor: '$colorBorder', borderLeftWidth: '$borderWidth', paddingLeft: '$spaceXS' },
+  end: { borderColor: '$colorRule', borderLeftWidth: '$borderWidth', paddingLeft: '$spaceXS' },
 });

@@ -17,6 +17,7 @@ import { Toolbar } from './Toolbar';
 import { IconButton, Screen } from '../../../components';
 import { useReplica, useToast, useWide } from '../../../contexts';
 import { formatBytes, GLYPHS, WORDS } from '../../../modules';
+import { useBookmark } from '../hooks/useBookmark';
 import { useLinkOpener } from '../hooks/useLinkOpener';
 import { useNoteMenu } from '../hooks/useNoteMenu';
 import { useSession } from '../hooks/useSession';
@@ -50,12 +51,14 @@ export const OpenNote = ({
 
   const menu = useNoteMenu({ entry, isOwn, onFind: handleFind, session, vaultId });
   const links = useLinkOpener({ entry, onJump: (heading) => host.run('jump', heading), preview, vaultId });
+  const bookmark = useBookmark({ host, isAimed: Boolean(anchor || passage), noteId });
   const handlers = {
     ...links,
     find: handleFind,
     matches: (event) => setMatches(event.matches),
     missingAnchor: (event) => toast(WORDS.editor.missingAnchor(event.anchor)),
     save: session.save,
+    scrolled: bookmark,
     tooLarge: () => toast(WORDS.editor.tooLarge(formatBytes(LIMITS.noteBytes))),
   };
 

@@ -1,46 +1,23 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { View } from '@satoshi-ltd/nano-design';
-import PropTypes from 'prop-types';
-import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { memo, useState } from 'react';
 
-import { WORDS } from '../../../modules';
-import { MOST_WEB_VIEWS, WEB_VIEW } from '../Editor.constants';
-import { lookOf } from '../modules/look';
-import Surface from '../surface/Surface';
+import { WebPage } from './WebPage';
+import { MOST_WEB_VIEWS } from '../Editor.constants';
 
-const PageView = ({ preview, readOnly, search, session, surface }) => {
-  const { fontScale } = useWindowDimensions();
+const PageView = (props) => {
   const { key } = useRoute();
   const isNearTop = useNavigationState(
     ({ routes }) => !routes.slice(0, -MOST_WEB_VIEWS).some((route) => route.key === key),
   );
+  // Android cannot reload a web view whose process it has ended, so that one is replaced.
+  const [generation, setGeneration] = useState(0);
 
-  return (
-    <View flex>
-      {isNearTop && (
-        <Surface
-          dom={WEB_VIEW}
-          labels={WORDS.editor.surface}
-          look={lookOf(fontScale)}
-          onAsk={session.ask}
-          onMessage={session.host.receive}
-          preview={preview}
-          readOnly={readOnly}
-          ref={surface}
-          search={search}
-        />
-      )}
-    </View>
+  return isNearTop ? (
+    <WebPage {...props} key={generation} onGone={() => setGeneration(generation + 1)} />
+  ) : (
+    <View flex />
   );
-};
-
-PageView.propTypes = {
-  preview: PropTypes.bool,
-  readOnly: PropTypes.bool,
-  search: PropTypes.string,
-  session: PropTypes.object.isRequired,
-  surface: PropTypes.object.isRequired,
 };
 
 /** The web view. Each render sends all of its props across the bridge, so it renders only when one of them changes. */

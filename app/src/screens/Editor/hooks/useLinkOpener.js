@@ -12,11 +12,10 @@ export const useLinkOpener = ({ entry, onJump, preview, vaultId }) => {
   const navigation = useNavigation();
   const { replica } = useApp();
   const { toast, toastError } = useToast();
-  const { createNote } = useNoteActions(vaultId);
+  const actions = useNoteActions(vaultId);
   const vault = replica.vault(vaultId);
 
-  const openNote = (noteId, place) =>
-    navigation.push('Editor', { noteId, vaultId, ...(preview && { preview }), ...place });
+  const openNote = (noteId, place) => actions.openNote(noteId, { ...(preview && { preview }), ...place });
 
   const follow = async ({ anchor, target }) => {
     if (target && vaultId === SHARED) return toast(WORDS.editor.linkOutsideShare);
@@ -24,12 +23,15 @@ export const useLinkOpener = ({ entry, onJump, preview, vaultId }) => {
     const found = target ? vault.catalog.resolve(target, entry.path) : entry;
 
     if (found?.id === entry.id) return anchor && onJump(anchor);
-    if (found?.kind === 'file') return toast(WORDS.editor.isFile(nameOf(found.path)));
+    if (found?.kind === 'file') {
+      const save = { label: WORDS.notes.saveFile, onPress: () => actions.saveFile(found) };
+      return toast(WORDS.editor.isFile(nameOf(found.path)), save);
+    }
     if (found) return openNote(found.id, anchor && { anchor });
 
     const path = newNotePath(target, entry.path);
     if (!path) return toast(WORDS.editor.missingFile(nameOf(target)));
-    return createNote({ path });
+    return actions.createNote({ path });
   };
 
   return {

@@ -21,8 +21,8 @@ export const useSession = ({ note, onEvent, vaultId }) => {
 
   const [session] = useState(() =>
     createSession({
-      // While a phone's web view is loading it has no methods. It asks for the whole note once it has.
-      deliver: (message) => surface.current?.deliver?.(message),
+      // A message is lost while there is no web view. The next one asks for the whole note.
+      deliver: (message) => surface.current?.deliver(message),
       note,
       onEvent: (event) => listener.current(event),
       replica,
@@ -36,7 +36,7 @@ export const useSession = ({ note, onEvent, vaultId }) => {
 
     // The screen is gone by the time this fails, so the toast holds on to the text.
     const saveAfterLeaving = () =>
-      session.flush().catch((error) => {
+      session.finish().catch((error) => {
         toast(`${WORDS.editor.status.failed}. ${messageOf(error)}`, { label: WORDS.retry, onPress: saveAfterLeaving });
       });
 

@@ -4,7 +4,7 @@ import { SHARED } from 'markdown-vault/sdk';
 import { countOf } from '../../../modules/format';
 import { WORDS } from '../../../modules/wording';
 
-const MOST_SUGGESTIONS = 12;
+const MOST_SUGGESTIONS = 8;
 
 const containing = (items, nameOf, query) => {
   const wanted = foldName(query);

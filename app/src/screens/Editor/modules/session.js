@@ -1,24 +1,9 @@
-import { isOffline } from 'markdown-vault/sdk';
-
 import { createAnswers } from './answers';
 import { createAutosave } from './autosave';
 import { createHost } from './host';
 import { createLiveLink } from './liveLink';
-import { rescue } from '../../../services';
-
-/** Reads a note for the editor, with any typing that a closed page left behind. */
-export const readForEditing = async (replica, vaultId, noteId) => {
-  const vault = replica.vault(vaultId);
-  const read = async () => {
-    await rescue.recover(vault, noteId);
-    return vault.readNote(noteId);
-  };
-
-  // A link or a search result can name a note that has not reached this device yet.
-  return read().catch((error) =>
-    error.status === 404 || isOffline(error) ? replica.sync().then(read) : Promise.reject(error),
-  );
-};
+import { nameIfUntitled } from './naming';
+import { rescue } from '../../../services/rescue';
 
 /**
  * One open note: its text, its saving and, once it is shared, its live session. Nothing happens until `start`.
@@ -69,6 +54,12 @@ export const createSession = ({ deliver, note, onEvent, replica, vaultId }) => {
     save: () => flush().catch(() => {}),
     getState: () => state,
     host,
+
+    /** Saves for the last time. A note that was begun here takes its name from its text, or else stays untitled. */
+    finish: async () => {
+      await flush();
+      if (note.body === '') await nameIfUntitled(vault, state.id, host.text()).catch(() => {});
+    },
 
     subscribe: (listener) => {
       listeners.add(listener);

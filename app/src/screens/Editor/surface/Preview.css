@@ -150,6 +150,7 @@
   display: inline-block;
   box-sizing: border-box;
   max-width: 100%;
+  margin-block: 4px;
   padding: 11px 12px;
   border: 1px dashed var(--faint);
   border-radius: 8px;

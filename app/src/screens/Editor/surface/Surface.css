@@ -144,6 +144,7 @@
   background: var(--card);
   font-family: var(--font-code), ui-monospace, monospace;
   font-size: 0.84em;
+  font-variant-ligatures: none;
 }
 
 .md-surface .cm-editor .cm-line.md-block,
@@ -215,6 +216,21 @@
   text-decoration: none;
   -webkit-box-decoration-break: clone;
   box-decoration-break: clone;
+}
+
+.md-surface .md-picture:not(:empty) {
+  display: inline-block;
+  width: 100%;
+  padding-block: 4px;
+  text-indent: 0;
+  vertical-align: top;
+}
+
+.md-surface .md-picture img {
+  display: block;
+  max-width: 100%;
+  max-height: 360px;
+  border-radius: 8px;
 }
 
 /* Lists. A column of the fixed-pitch marker is 0.6em wide. */

@@ -36,17 +36,27 @@ const applyLink = (view, completion, from, to) => {
 const applyTag = (view, completion, from, to) =>
   pick(view, completion, from, to, completion.text + (view.state.sliceDoc(to, to + 1) === ' ' ? '' : ' '));
 
-const sourceOf = (ask) => async (context) => {
+const suggest = (ask, context) => {
   const { explicit, pos, state } = context;
+  // On the web the app answers at once, so the list can change in the same frame as the text.
+  const update = (_list, _from, _to, next) => {
+    const list = suggest(ask, next);
+    return list?.options ? list : null;
+  };
+
   const link = context.matchBefore(OPEN_LINK);
+  // An empty list after one bracket is updated by the second.
+  if (!link && context.matchBefore(/\[$/)) return { from: pos, options: [], update };
   const tag = !link && context.matchBefore(OPEN_TAG);
   if (!(link || tag) || isInCode(state, pos)) return null;
   // A lone # that starts a line is about to be a heading.
   if (tag?.text === '#' && !explicit) return null;
 
   const from = link ? link.from + '[['.length : tag.from + tag.text.indexOf('#') + 1;
-  const suggestions = await ask(link ? 'suggestLinks' : 'suggestTags', state.sliceDoc(from, pos));
-  return { filter: false, from, options: suggestions.map((one) => ({ ...one, apply: link ? applyLink : applyTag })) };
+  const apply = link ? applyLink : applyTag;
+  const listOf = (suggestions) => ({ filter: false, from, options: suggestions.map((one) => ({ ...one, apply })) });
+  const answer = ask(link ? 'suggestLinks' : 'suggestTags', state.sliceDoc(from, pos));
+  return Array.isArray(answer) ? { ...listOf(answer), update } : answer.then(listOf);
 };
 
 /** The list stays within the editor, clear of the header and the formatting bar. */
@@ -57,7 +67,7 @@ const spaceInside = (view) => {
 
 /** Suggests notes after `[[` and tags after `#`. The app ranks them, since it holds the vault. */
 export const completion = (ask) => [
-  autocompletion({ activateOnTypingDelay: 0, icons: false, override: [sourceOf(ask)] }),
+  autocompletion({ activateOnTypingDelay: 0, icons: false, override: [(context) => suggest(ask, context)] }),
   tooltips({ tooltipSpace: spaceInside }),
   Prec.high(keymap.of([{ key: 'Tab', run: acceptCompletion }])),
 ];

@@ -3,6 +3,7 @@ import { countColumn } from '@codemirror/state';
 import { Decoration, ViewPlugin, WidgetType } from '@codemirror/view';
 
 import { element } from './dom';
+import { pictureOf } from './images';
 import { isMissing, linkStatus, targetOf } from './links';
 
 /** A destination longer than this is shortened while the caret is on another line. */
@@ -11,6 +12,8 @@ const TAB_COLUMNS = 4;
 /** A bullet, a box and `1.` are all drawn this wide, with their space, so that the texts of a list line up. */
 const MARKER_COLUMNS = 3;
 const LIST_PREFIX = /^([\s>]*)(?:([-*+])|\d+[.)])[ \t]+(\[[ xX]\][ \t])?/;
+
+const TABLE_PADDING = /[ ]{3,}|-{5,}/g;
 
 const mark = (className) => Decoration.mark({ class: className });
 const lineClass = (className) => Decoration.line({ class: className });
@@ -57,6 +60,15 @@ class ShortAddress extends WidgetType {
 }
 
 const SHORT_ADDRESS = Decoration.replace({ widget: new ShortAddress() });
+const LEFT_OUT = Decoration.replace({});
+
+/** A table that was padded to line up on a wide screen would wrap into a blur, so its padding shows only at the caret. */
+const dropPadding = ({ add, caret }, line) => {
+  if (caret >= line.from && caret <= line.to) return;
+  for (const { 0: run, index } of line.text.matchAll(TABLE_PADDING)) {
+    add(LEFT_OUT, line.from + index + (run[0] === '-' ? '---' : ' ').length, line.from + index + run.length);
+  }
+};
 
 /** The nodes that take more than one decoration. Each gets `{ add, caret, state }` and the node. */
 const DRAWERS = {
@@ -81,7 +93,9 @@ const DRAWERS = {
   },
 
   Wikilink: ({ add, state }, node) => {
-    const inside = node.from + (state.sliceDoc(node.from, node.from + 1) === '!' ? '![[' : '[[').length;
+    const source = state.sliceDoc(node.from, node.to);
+    const inside = node.from + source.indexOf('[[') + '[['.length;
+    if (source.startsWith('!')) add(pictureOf(source), node.to);
     add(SYNTAX, node.from, inside);
     add(isMissing(state, targetOf(state, node)) ? MISSING_LINK : LINK, inside, node.to - ']]'.length);
     add(SYNTAX, node.to - ']]'.length, node.to);
@@ -100,7 +114,10 @@ const DRAWERS = {
     add(isShortened ? SHORT_ADDRESS : SYNTAX, close.from, to);
   },
 
-  Image: (canvas, node) => DRAWERS.Link(canvas, node),
+  Image: (canvas, node) => {
+    DRAWERS.Link(canvas, node);
+    canvas.add(pictureOf(canvas.state.sliceDoc(node.from, node.to)), node.to);
+  },
 
   URL: ({ add }, { from, node, to }) => {
     if (!/^(Link|Image)$/.test(node.parent.name)) add(LINK, from, to);
@@ -113,15 +130,18 @@ const decorate = ({ hasFocus, state, visibleRanges }) => {
   const add = (decoration, from, to) => from !== to && ranges.push(decoration.range(from, to));
   const canvas = { add, caret: hasFocus ? state.selection.main.head : -1, state };
 
-  const addLines = (decoration, from, to) => {
-    for (let at = from; at <= to; at = doc.lineAt(at).to + 1) add(decoration, doc.lineAt(at).from);
+  const addLines = (name, from, to) => {
+    for (let at = from; at <= to; at = doc.lineAt(at).to + 1) {
+      add(LINES[name], doc.lineAt(at).from);
+      if (name === 'Table') dropPadding(canvas, doc.lineAt(at));
+    }
   };
 
   for (const visible of visibleRanges) {
     const enter = (node) => {
       const { from, name, to } = node;
       if (MARKS[name]) add(MARKS[name], from, to);
-      else if (LINES[name]) addLines(LINES[name], Math.max(from, visible.from), Math.min(to, visible.to));
+      else if (LINES[name]) addLines(name, Math.max(from, visible.from), Math.min(to, visible.to));
       else DRAWERS[name]?.(canvas, node);
     };
     syntaxTree(state).iterate({ ...visible, enter });

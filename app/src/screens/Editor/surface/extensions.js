@@ -9,6 +9,7 @@ import { markdownStyling } from './decorations';
 import { findInNote } from './find';
 import { FORMATS } from './formatting';
 import { foldedFrontmatter } from './frontmatter';
+import { vaultImages } from './images';
 import { noteLanguage } from './language';
 import { followLinks, linkChecker, linkStatus } from './links';
 import { continueList } from './lists';
@@ -41,7 +42,7 @@ const shortcuts = (report) => [
 ];
 
 /** Everything that makes CodeMirror this app's editor. */
-export const noteExtensions = ({ ask, doc, labels, report, start }) => [
+export const noteExtensions = ({ ask, doc, labels, report, start, withImage }) => [
   // Offsets must match the app's copy, so nothing but a line feed may count as a line break.
   EditorState.lineSeparator.of('\n'),
   EditorView.clipboardInputFilter.of((text) => text.replace(/\r\n?/g, '\n')),
@@ -64,6 +65,7 @@ export const noteExtensions = ({ ask, doc, labels, report, start }) => [
   foldedFrontmatter(labels),
   linkStatus,
   linkChecker.of(ask),
+  vaultImages.of(withImage),
   markdownStyling,
   revealedPassage,
   peerCursors,

@@ -34,24 +34,24 @@ const propertiesOf = (source, labels, memory) => {
 };
 
 /** The rendered note. No link navigates this page: each is reported to the app, which decides what opens. */
-export const createPreview = ({ ask, labels, onToggleTask, report }) => {
+export const createPreview = ({ ask, labels, onToggleTask, report, withImage }) => {
   const page = element('div', { className: 'md-page' });
   const dom = element('div', { className: 'md-pane md-preview', inert: true, role: 'document', tabIndex: 0 }, page);
   dom.setAttribute('aria-label', labels.preview);
 
-  const memory = { isOpen: false };
-  const vaultImages = new Map();
+  const memory = {};
+  const shownImages = new Set();
   const allowedImages = new Set();
   let timer;
 
   const all = (selector) => [...page.querySelectorAll(selector)];
 
-  const loadImage = async (image) => {
-    const { target } = image.dataset;
-    const { problem, src } = vaultImages.get(target) ?? (await ask('loadImage', target));
-    if (src) vaultImages.set(target, { src });
-    if (src) image.src = src;
-    else image.replaceWith(element('span', { className: 'missing-image' }, `${image.alt} (${problem})`));
+  const loadImage = (image) => {
+    shownImages.add(image.dataset.target);
+    withImage(image.dataset.target, ({ problem, src }) => {
+      if (src) image.src = src;
+      else image.replaceWith(element('span', { className: 'missing-image' }, `${image.alt} (${problem})`));
+    });
   };
 
   const nearView = new IntersectionObserver(
@@ -84,12 +84,14 @@ export const createPreview = ({ ask, labels, onToggleTask, report }) => {
     nearView.disconnect();
 
     page.innerHTML = renderNote(doc.toString(), OPTIONS);
-    if (!page.hasChildNodes()) page.append(element('p', { className: 'md-syntax' }, labels.emptyPreview));
+    // Many notes, such as one for a book or a person, are nothing but their properties.
+    memory.isOpen ??= !page.hasChildNodes();
     const end = frontmatterEnd(doc);
     if (end) page.prepend(propertiesOf(doc.sliceString(0, end), labels, memory));
+    if (!page.hasChildNodes()) page.append(element('p', { className: 'md-syntax' }, labels.emptyPreview));
 
     all('img[data-target]').forEach((image) =>
-      vaultImages.has(image.dataset.target) ? loadImage(image) : nearView.observe(image),
+      shownImages.has(image.dataset.target) ? loadImage(image) : nearView.observe(image),
     );
     for (const link of all('a[data-src]')) {
       link.dataset.action = labels.loadImage;

@@ -8,6 +8,7 @@ import { noteExtensions } from './extensions';
 import { countMatches, FIND_COMMANDS, findText } from './find';
 import { FORMATS } from './formatting';
 import { frontmatterEnd } from './frontmatter';
+import { createImages } from './images';
 import { linkChecker } from './links';
 import { revealPassage } from './passage';
 import { setPeers } from './peers';
@@ -16,6 +17,7 @@ import { tooLarge } from './sizeLimit';
 import { toggleTaskAt } from './tasks';
 
 const FROM_ELSEWHERE = [Transaction.remote.of(true), Transaction.addToHistory.of(false)];
+const SCROLL_REST_MS = 300;
 const EDITS = { ...FORMATS, redo, undo };
 
 const lockOf = (readOnly) => [EditorState.readOnly.of(readOnly), EditorView.editable.of(!readOnly)];
@@ -31,6 +33,7 @@ export const createWorkspace = ({ ask, labels, mode: firstMode, parent, post, st
   const pane = element('div', { className: 'md-pane' });
   let mode = { preview: false, readOnly: firstMode.readOnly, search: '' };
   let lastStatus;
+  let scrollTimer;
 
   const report = (event) => post({ event });
 
@@ -61,7 +64,9 @@ export const createWorkspace = ({ ask, labels, mode: firstMode, parent, post, st
     reportStatus(view);
   };
 
-  const preview = createPreview({ ask, labels, onToggleTask: (offset) => toggleTaskAt(view, offset), report });
+  const withImage = createImages(ask);
+  const onToggleTask = (offset) => toggleTaskAt(view, offset);
+  const preview = createPreview({ ask, labels, onToggleTask, report, withImage });
   parent.append(pane, preview.dom);
 
   const view = new EditorView({
@@ -70,7 +75,7 @@ export const createWorkspace = ({ ask, labels, mode: firstMode, parent, post, st
     state: EditorState.create({
       doc,
       extensions: [
-        noteExtensions({ ask, doc, labels, report, start }),
+        noteExtensions({ ask, doc, labels, report, start, withImage }),
         lock.of(lockOf(mode.readOnly)),
         EditorView.updateListener.of(handleUpdate),
       ],
@@ -84,17 +89,26 @@ export const createWorkspace = ({ ask, labels, mode: firstMode, parent, post, st
   });
   sizes.observe(parent);
 
+  const editor = {
+    topOffset: () => (view.scrollDOM.scrollTop > 0 ? view.lineBlockAtHeight(view.scrollDOM.scrollTop).from : 0),
+    scrollTo: (offset) =>
+      view.dispatch({ effects: EditorView.scrollIntoView(Math.min(offset, view.state.doc.length), { y: 'start' }) }),
+  };
+  const shown = () => (mode.preview ? preview : editor);
+
+  const handleScroll = () => {
+    clearTimeout(scrollTimer);
+    scrollTimer = setTimeout(() => report({ offset: shown().topOffset(), type: 'scrolled' }), SCROLL_REST_MS);
+  };
+  [view.scrollDOM, preview.dom].forEach((scroller) => scroller.addEventListener('scroll', handleScroll));
+
   /** Swaps the editor and the preview, keeping the same part of the note in view. */
   const showPreview = (isShown) => {
     if (isShown) {
-      const { scrollTop } = view.scrollDOM;
       preview.draw(view.state);
-      preview.scrollTo(scrollTop > 0 ? view.lineBlockAtHeight(scrollTop).from : 0);
       view.contentDOM.blur();
-    } else {
-      const offset = Math.min(preview.topOffset(), view.state.doc.length);
-      view.dispatch({ effects: EditorView.scrollIntoView(offset, { y: 'start' }) });
     }
+    shown().scrollTo((isShown ? editor : preview).topOffset());
     pane.inert = isShown;
     preview.dom.inert = !isShown;
   };
@@ -118,7 +132,10 @@ export const createWorkspace = ({ ask, labels, mode: firstMode, parent, post, st
   const commands = {
     ...FIND_COMMANDS,
     blur: () => view.contentDOM.blur(),
-    focus: () => view.focus(),
+    focus: () => {
+      view.focus();
+      post({ wantsKeyboard: true });
+    },
     format: (_, name) => {
       if (mode.readOnly) return;
       view.focus();
@@ -129,6 +146,7 @@ export const createWorkspace = ({ ask, labels, mode: firstMode, parent, post, st
       if (offset === undefined) report({ anchor, type: 'missingAnchor' });
       else reveal([offset, offset]);
     },
+    resume: (_, offset) => view.hasFocus || shown().scrollTo(offset),
     recheckLinks: () => {
       view.plugin(linkChecker).recheck();
       if (mode.preview) preview.checkLinks();
@@ -142,6 +160,7 @@ export const createWorkspace = ({ ask, labels, mode: firstMode, parent, post, st
     run: ({ argument, name }) => commands[name](view, argument),
     showPeers: (peers) => view.dispatch({ effects: setPeers.of(peers) }),
     destroy: () => {
+      clearTimeout(scrollTimer);
       sizes.disconnect();
       preview.destroy();
       view.destroy();

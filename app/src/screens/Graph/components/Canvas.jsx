@@ -41,7 +41,7 @@ export const Canvas = ({ centreId, graph, markedId, onHold, onOpen }) => {
   return (
     <View flex onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}>
       <View
-        {...gestures}
+        {...gestures.props}
         aria-busy={!layout?.settled}
         aria-label={WORDS.graph.canvas}
         role="group"
@@ -53,7 +53,7 @@ export const Canvas = ({ centreId, graph, markedId, onHold, onOpen }) => {
             <Pressable
               key={id}
               onLongPress={() => onHold(id)}
-              onPress={() => onOpen(id)}
+              onPress={() => gestures.wasDragged() || onOpen(id)}
               role="button"
               style={[style.label, { left, top, width }]}
             >

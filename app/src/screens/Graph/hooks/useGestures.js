@@ -14,7 +14,7 @@ const gripOf = ({ pageX, pageY, touches }, corner) => {
   };
 };
 
-/** The props that let a view be dragged, pinched, turned with the wheel and tapped. `onMove` gets `from, to, factor`. */
+/** The `props` that let a view be dragged, pinched, turned with the wheel and tapped. `onMove` gets `from, to, factor`. */
 export const useGestures = ({ onMove, onTap }) => {
   const ref = useRef();
   const touch = useRef({ corner: { x: 0, y: 0 } }).current;
@@ -27,7 +27,7 @@ export const useGestures = ({ onMove, onTap }) => {
     return touch.isDragging;
   };
 
-  return {
+  const props = {
     ref,
     onLayout: measure,
 
@@ -49,7 +49,8 @@ export const useGestures = ({ onMove, onTap }) => {
       touch.last = to;
     },
     onResponderRelease: () => {
-      if (!touch.isDragging) onTap(touch.last);
+      if (touch.isDragging) setTimeout(() => (touch.isDragging = false));
+      else onTap(touch.last);
     },
 
     onWheel: ({ deltaY, pageX, pageY }) => {
@@ -57,4 +58,7 @@ export const useGestures = ({ onMove, onTap }) => {
       onMove(spot, spot, Math.exp(-deltaY * WHEEL_ZOOM));
     },
   };
+
+  // A name that is dragged with a mouse stays under it, so the browser reports a click at the end.
+  return { props, wasDragged: () => touch.isDragging };
 };

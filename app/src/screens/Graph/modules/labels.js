@@ -4,6 +4,8 @@ const MOST_LABELS = 30;
 const MAX_WIDTH = 140;
 const HEIGHT = 18;
 const DROP = 8;
+/** The first name hangs below a larger dot. */
+const FIRST_DROP = 13;
 const PADDING = 14;
 /** Names keep further apart in a crowd, so that the dots still show between them. */
 const GAPS = { crowded: 18, sparse: 2 };
@@ -41,10 +43,15 @@ export const placeLabels = (points, camera, view, first) => {
   const labels = [];
   for (const { point, x, y } of inView) {
     const width = widthOf(point.title);
-    const label = { left: Math.max(0, Math.min(x - width / 2, view.width - width)), point, top: y + DROP, width };
-    const isCovered =
-      label.left + width > view.width - CONTROLS.width && label.top + HEIGHT > view.height - CONTROLS.height;
-    if (!isCovered && !labels.some((other) => overlaps(label, other, gap))) labels.push(label);
+    const drop = point === first ? FIRST_DROP : DROP;
+    const labelAt = (top) => {
+      const right = view.width - (top + HEIGHT > view.height - CONTROLS.height ? CONTROLS.width : 0);
+      return { left: Math.max(0, Math.min(x - width / 2, right - width)), point, top, width };
+    };
+    // In a crowd, a name above its dot would be taken for another dot's.
+    const tops = inView.length > MOST_LABELS ? [y + drop] : [y + drop, y - drop - HEIGHT];
+    const label = tops.map(labelAt).find((box) => box.top >= 0 && !labels.some((other) => overlaps(box, other, gap)));
+    if (label) labels.push(label);
     if (labels.length === MOST_LABELS) break;
   }
   return labels;

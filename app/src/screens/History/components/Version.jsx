@@ -12,7 +12,7 @@ const LABELS = { added: WORDS.history.inVersion, removed: WORDS.history.inNote }
 
 /** What restoring a version would change, and the button that does it. */
 export const Version = ({ onRestored, vaultId, version }) => {
-  const { client, replica } = useApp();
+  const { client, replica, user } = useApp();
   const { toast } = useToast();
   const { docId: id, id: versionId } = version;
 
@@ -45,7 +45,7 @@ export const Version = ({ onRestored, vaultId, version }) => {
           <>
             <Heading>{formatDateTime(version.createdAt)}</Heading>
             <Text color="muted" size="caption">
-              {describeVersion(version)}
+              {describeVersion(version, user)}
             </Text>
           </>
         }

@@ -35,7 +35,7 @@ export const Browser = ({ downloading, tag: wantedTag, vaultId }) => {
     const openers = {
       file: menu,
       folder: ({ path }) => toggle(path),
-      note: ({ id }) => navigation.navigate('Editor', { noteId: id, vaultId }),
+      note: ({ id }) => actions.openNote(id),
     };
 
     return {
@@ -46,7 +46,7 @@ export const Browser = ({ downloading, tag: wantedTag, vaultId }) => {
       open: (entry) => openers[entry.kind](entry),
       search: (text) => navigation.navigate('Search', { query: text }),
     };
-  }, [actions, navigation, reveal, toggle, vaultId]);
+  }, [actions, navigation, reveal, toggle]);
 
   const handleTag = (next) => navigation.setParams({ tag: next || undefined });
 
