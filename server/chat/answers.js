@@ -8,10 +8,14 @@ const GROUNDING_CHUNKS = 8;
 const QUOTED_PASSAGES = 3;
 /** A passage is quoted beside the best only if it scores this share of it. */
 const WORTH_QUOTING = 0.75;
+/** Between paragraphs, after a heading, and before a list item or a table row. */
+const BLOCK_BREAK = /\n\s*\n|\n(?<=^#.*\r?\n)|\n(?=[ \t]*(?:[-*+] |\d+\. |[|#]))/m;
+
+const wordsOf = (markdown) => markdown.split(BLOCK_BREAK).map(proseOf).filter(Boolean).join('\n');
 
 const quote = (passages, preface = '') => {
   const quoted = passages.filter(({ score }) => score >= passages[0].score * WORTH_QUOTING).slice(0, QUOTED_PASSAGES);
-  const quotes = quoted.map(({ title, text }, at) => `“${proseOf(text) || title}” [${at + 1}]`);
+  const quotes = quoted.map(({ title, text }, at) => `“${wordsOf(text) || title}” [${at + 1}]`);
   const content = [`${preface}Quoted from your notes:`, ...quotes].join('\n\n');
   return { kind: 'quoted', content, sources: quoted.map(sourceOf) };
 };

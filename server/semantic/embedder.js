@@ -45,7 +45,9 @@ export const createEmbedder = async (app) => {
 
   const fail = ({ message }) => {
     const cause = model.local ? 'read from its folder' : 'downloaded or loaded';
-    const text = `The search model could not be ${cause}: ${message}`;
+    // The library's own words name the server's files, which are for the operator alone.
+    app.log.error(`The search model could not be ${cause}: ${message}`);
+    const text = `The search model could not be ${cause}. The server's log has the details.`;
     failure = { error: new VaultError(503, 'model_unavailable', text), retryAt: app.now() + RETRY_LOAD_MS };
     measured = undefined;
     throw failure.error;

@@ -4,6 +4,7 @@ import { inChunks } from '../database/chunks.js';
 import { readBytes } from '../documents/queries.js';
 
 const CHUNKS_PER_QUERY = 50;
+const CHUNKS_PER_RANGE = 2;
 
 /**
  * The vault's live notes among `ids`, by id. A note is `embedded` when its stored chunks are of its present text, and
@@ -30,6 +31,7 @@ export const readNotes = async (db, vaultId, ids) => {
 /** A note's text, or nothing if it has just been replaced. */
 export const readBody = async (db, { docId, etag }) => (await readBytes(db, docId, etag))?.toString() ?? '';
 
+const chunkOf = (row) => ({ ...row, text: row.text.toString(), windows: JSON.parse(row.windows) });
 const keyOf = ({ docId, chunkIndex }) => `${docId} ${chunkIndex}`;
 
 const readChunks = async (db, windows) => {
@@ -44,8 +46,7 @@ const readChunks = async (db, windows) => {
       .select(['embeddings.docId', 'chunkIndex', 'start', 'windows', 'text', 'revision'])
       .where((eb) => eb.or(some.map((window) => isOf(eb, window))))
       .execute();
-    for (const row of rows)
-      chunks.set(keyOf(row), { ...row, text: row.text.toString(), windows: JSON.parse(row.windows) });
+    for (const row of rows) chunks.set(keyOf(row), chunkOf(row));
   }
   return chunks;
 };
@@ -81,20 +82,37 @@ export const readPassages = async (db, notes, windows) => {
   return passages;
 };
 
-/** Embeds one range of a note on the spot, and gives its passages with their vectors. */
+const withVectors = (chunk) => {
+  const width = chunk.vector.length / chunk.windows.length;
+  return chunk.windows.map((range, at) => ({
+    ...passageIn(chunk, range),
+    vector: chunk.vector.subarray(at * width, (at + 1) * width),
+  }));
+};
+
+/** The stored passages that touch one short range of a note's `body`, with their vectors. */
+export const readRange = async (db, note, body, [from, to]) => {
+  const rows = await db
+    .selectFrom('embeddings')
+    .select(['start', 'windows', 'text', 'vector'])
+    .where('docId', '=', note.docId)
+    .where('start', '<', to)
+    .orderBy('chunkIndex', 'desc')
+    .limit(CHUNKS_PER_RANGE)
+    .execute();
+  return rows
+    .map(chunkOf)
+    .flatMap(withVectors)
+    .filter(({ start, text }) => start < to && start + text.length > from)
+    .flatMap((passage) => relocate(passage, body));
+};
+
+/** The same for a note that is not embedded yet: the range is embedded on the spot. */
 export const embedRange = async (embedder, note, body, [from, to]) => {
   const passages = [];
   for (const piece of chunksOf({ title: note.title, body: body.slice(from, to) })) {
-    const { windows, vector } = await embedder.embedChunkNow(piece);
-    const chunk = { start: from + piece.start, text: piece.text };
-    const width = vector.length / windows.length;
-    windows.forEach((range, at) => {
-      passages.push({
-        docId: note.docId,
-        ...passageIn(chunk, range),
-        vector: vector.subarray(at * width, (at + 1) * width),
-      });
-    });
+    const embedded = await embedder.embedChunkNow(piece);
+    passages.push(...withVectors({ ...embedded, start: from + piece.start, text: piece.text }));
   }
   return passages;
 };

@@ -1,4 +1,4 @@
-import { embedRange, readBody, readNotes, readPassages } from './passages.js';
+import { embedRange, readBody, readNotes, readPassages, readRange } from './passages.js';
 import { createScorer, CUT_OFF, inContext, meaningOf } from './scoring.js';
 import { dot, restore } from './vectors.js';
 import { hasPhrases, snippetOf } from '../../core/search/index.js';
@@ -34,11 +34,16 @@ const chooseWindows = (windowsByNote, leading, scorer) => {
 export const createRetriever = (app, embedder, indexes) => {
   const { db } = app;
 
-  /** A leading hit that is still to be embedded, or too long to read whole, has its keyword passage embedded now. */
-  const readOnTheSpot = async (note, { query, weights, vector }, meaningHere) => {
+  /** Where the query's words meet, in a leading hit that is too long to read whole or still to be embedded. */
+  const readKeywordPassage = async (note, { query, weights, vector }, meaningHere) => {
     const body = await readBody(db, note);
-    const passages = await embedRange(embedder, note, body, snippetOf(body, query, { weights }).passage);
-    return passages.map((passage) => ({ ...passage, meaning: meaningHere(dot(vector, restore(passage.vector))) }));
+    const { passage: range } = snippetOf(body, query, { weights });
+    const passages = await (note.complete ? readRange(db, note, body, range) : embedRange(embedder, note, body, range));
+    return passages.map((passage) => ({
+      ...passage,
+      docId: note.docId,
+      meaning: meaningHere(dot(vector, restore(passage.vector))),
+    }));
   };
 
   /**
@@ -87,7 +92,7 @@ export const createRetriever = (app, embedder, indexes) => {
     const isUnread = ({ docId, complete }) => !complete || windowsByNote.get(docId).length > WINDOWS_OF_A_LEADING_HIT;
     const unread = leading.flatMap((docId) => notes.get(docId) ?? []).filter(isUnread);
     const found = await Promise.all([
-      ...unread.map((note) => readOnTheSpot(note, { query, weights, vector }, meaningIn.get(note.docId))),
+      ...unread.map((note) => readKeywordPassage(note, { query, weights, vector }, meaningIn.get(note.docId))),
       readPassages(db, notes, chooseWindows(windowsByNote, leading, scorer)),
     ]);
 

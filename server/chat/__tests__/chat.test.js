@@ -12,7 +12,7 @@ test('a question about soil acidity cites the note on soil pH, and quotes it', a
   const { role, kind, content, sourceDocIds, sources, quota } = await ask('what soil acidity did I note?');
   const garden = notes['Garden.md'];
   assert.deepEqual([role, kind, sourceDocIds], ['assistant', 'quoted', [garden.id]]);
-  assert.match(content, /^Quoted from your notes:\n\n“.*garden soil pH on Sunday: 6\.2.*” \[1\]$/s);
+  assert.match(content, /^Quoted from your notes:\n\n“Beds\nTested the garden soil pH on Sunday: 6\.2.*” \[1\]$/s);
   assert.match(garden.body.slice(...sources[0].passage), /soil pH/);
   assert.deepEqual([quota.limit, quota.remaining], [200, 199]);
 });

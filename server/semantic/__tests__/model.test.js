@@ -68,11 +68,14 @@ test('a model that cannot load is named with the cause, everything else works, a
   t.after(() => server.close());
   env.MDVAULT_MODEL = join(server.app.settings.dataFolder, 'model');
   await server.restart();
+  const logged = t.mock.method(server.app.log, 'error', () => {});
   const { owner, vault, status, pathsFor } = await server.embeddedVaultWith({ 'Pet.md': DOG });
 
   const refused = await owner.call('POST', '/search/semantic', { vaultId: vault.id, query: 'dog' });
   assert.deepEqual([refused.status, refused.body.code], [503, 'model_unavailable']);
-  assert.match(refused.body.message, /could not be read from its folder.*not found/);
+  assert.match(refused.body.message, /could not be read from its folder/);
+  assert.ok(!refused.body.message.includes(env.MDVAULT_MODEL));
+  assert.match(logged.mock.calls[0].arguments[0], /not found.*config\.json/);
   const { semanticPending, semanticFailed, modelError } = await status();
   assert.deepEqual([semanticPending, semanticFailed, modelError], [1, [], refused.body.message]);
   assert.equal((await owner.call('POST', `/vaults/${vault.id}/chat`, { content: 'dog' })).status, 503);

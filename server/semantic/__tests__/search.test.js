@@ -128,6 +128,14 @@ test('an answer at the end of a very long paragraph is found by meaning', async 
   assert.ok(passage[1] - passage[0] <= 1200);
 });
 
+test('an exact code deep in a note of many windows is found at its place', async () => {
+  const others = (from) => Array.from({ length: 40 }, (_, n) => `# Fault\n\nError E${from + n}. ${filler(2, n)}\n\n`);
+  const body = [...others(4300), `# Minutes\n\n${filler(8)} E4417\n\n`, ...others(4420)].join('');
+  const { search } = await server.embeddedVaultWith({ 'Log.md': body });
+  const [{ passage }] = await search('E4417');
+  assert.match(body.slice(...passage), /E4417/);
+});
+
 test('one line of a diary is found among lines on other subjects', async () => {
   const lines = ['Car.md', 'Gifts.md', 'Biscuit.md', 'Taxes.md', 'Sleep.md'].map(
     (path) => household.notes[path].split('. ')[0],
