@@ -3,18 +3,21 @@ import { View } from '@satoshi-ltd/nano-design';
 import { LIMITS } from 'markdown-vault/core/limits.js';
 import PropTypes from 'prop-types';
 import { useCallback, useMemo, useRef } from 'react';
+import { Keyboard, ScrollView } from 'react-native';
 
-import { Guide, Indexing, NoMatches, Problem, Results, Suggestions } from './components';
+import { Guide, Indexing, NoMatches, Problem, Results, Searching, Suggestions } from './components';
 import { useMode } from './hooks/useMode';
 import { useSearch } from './hooks/useSearch';
 import { useTypedQuery } from './hooks/useTypedQuery';
 import { suggestFilters } from './modules/suggestFilters';
 import { style } from './Search.style';
-import { ErrorState, LoadingState, Screen, SearchField, Segments } from '../../components';
+import { ErrorState, Screen, SearchField, Segments } from '../../components';
 import { useRemembered, useVault } from '../../contexts';
 import { WORDS } from '../../modules';
 
 const RECENT_SEARCHES = 6;
+/** Nothing, or only the quote that opens a phrase. */
+const BLANK = /^\s*"?$/;
 
 export const Search = ({ navigation, route }) => {
   const { vaultId } = route.params;
@@ -26,7 +29,7 @@ export const Search = ({ navigation, route }) => {
   const search = useSearch({ mode, onRefused, settled, typed, vaultId });
 
   const { answer, error, indexing, problem } = search;
-  const isBlank = !typed.trim();
+  const isBlank = BLANK.test(typed);
   const suggestions = useMemo(() => suggestFilters(typed, view.catalog), [typed, view]);
 
   useFocusEffect(
@@ -48,7 +51,9 @@ export const Search = ({ navigation, route }) => {
     [navigation, setRecent, vaultId],
   );
 
-  const renderBody = () => {
+  const notice = problem && <Problem {...problem} onRetry={search.retry} />;
+
+  const renderState = () => {
     if (isBlank) {
       return (
         <Guide
@@ -62,10 +67,8 @@ export const Search = ({ navigation, route }) => {
       );
     }
     if (error) return <ErrorState error={error} onRetry={search.retry} />;
-    if (answer?.results.length > 0)
-      return <Results answer={answer} busy={search.busy} mode={mode} onMore={search.more} onOpen={handleOpen} />;
     if (suggestions.length > 0) return null;
-    if (!answer || search.busy) return <LoadingState caption={WORDS.search.searching} />;
+    if (!answer || search.busy) return <Searching />;
 
     return <NoMatches indexing={Boolean(indexing)} mode={answer.mode} onMode={problem ? undefined : choose} />;
   };
@@ -83,11 +86,28 @@ export const Search = ({ navigation, route }) => {
           value={typed}
         />
         <Segments label={WORDS.search.mode} onChange={choose} options={options} value={mode} />
-        {problem && <Problem {...problem} onRetry={search.retry} />}
         {indexing && <Indexing {...indexing} />}
       </View>
       {suggestions.length > 0 && <Suggestions onChoose={handleContinue} suggestions={suggestions} />}
-      {renderBody()}
+      {!isBlank && answer?.results.length > 0 ? (
+        <Results
+          answer={answer}
+          busy={search.busy}
+          mode={mode}
+          notice={notice}
+          onMore={search.more}
+          onOpen={handleOpen}
+        />
+      ) : (
+        <ScrollView
+          contentContainerStyle={style.state}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+        >
+          {notice}
+          {renderState()}
+        </ScrollView>
+      )}
     </Screen>
   );
 };

@@ -2,13 +2,13 @@ import StyleSheet from 'react-native-extended-stylesheet';
 
 export const style = StyleSheet.create({
   fill: { flex: 1 },
-  grow: { flexGrow: 1 },
   controls: { gap: '$spaceS', paddingBottom: '$spaceXS', paddingHorizontal: '$viewOffset' },
   indexing: { gap: '$spaceXS' },
   problem: {
     backgroundColor: '$colorBorder',
     borderRadius: '$borderRadius',
     gap: '$spaceS',
+    marginTop: '$spaceXS',
     paddingLeft: 12,
     paddingVertical: '$spaceXS',
   },
@@ -16,7 +16,7 @@ export const style = StyleSheet.create({
   suggestionRow: { flexGrow: 0, flexShrink: 0 },
   suggestions: { gap: 6, paddingHorizontal: '$viewOffset' },
 
-  guide: { paddingBottom: '$spaceL', paddingHorizontal: '$viewOffset' },
+  state: { flexGrow: 1, paddingBottom: '$spaceL', paddingHorizontal: '$viewOffset' },
   recent: { columnGap: 6, flexWrap: 'wrap', marginTop: '-1 * $spaceXS' },
   headingAction: { marginRight: -10, marginVertical: -9 },
 

@@ -1,6 +1,5 @@
 import { View } from '@satoshi-ltd/nano-design';
 import PropTypes from 'prop-types';
-import { Keyboard, ScrollView } from 'react-native';
 
 import { Chip, Heading, IconButton, Row, Text } from '../../../components';
 import { GLYPHS, WORDS } from '../../../modules';
@@ -14,11 +13,7 @@ const SYNTAX = [
 
 /** What stands in for results before anything is typed: earlier searches, and how to write one. */
 export const Guide = ({ mode, onClearRecent, onContinue, onSearch, recent, unindexed }) => (
-  <ScrollView
-    contentContainerStyle={style.guide}
-    keyboardShouldPersistTaps="handled"
-    onScrollBeginDrag={Keyboard.dismiss}
-  >
+  <>
     {recent.length > 0 && (
       <>
         <Heading
@@ -56,7 +51,7 @@ export const Guide = ({ mode, onClearRecent, onContinue, onSearch, recent, unind
     {unindexed.map(({ docId, path, reason }) => (
       <Row caption={reason} icon={GLYPHS.alert} key={docId} tile title={path} />
     ))}
-  </ScrollView>
+  </>
 );
 
 Guide.propTypes = {

@@ -1,27 +1,23 @@
 import PropTypes from 'prop-types';
-import { ScrollView } from 'react-native';
 
 import { Button, EmptyState } from '../../../components';
 import { GLYPHS, WORDS } from '../../../modules';
-import { style } from '../Search.style';
 
 const OTHER_MODE = { keyword: 'semantic', semantic: 'keyword' };
 
 export const NoMatches = ({ indexing, mode, onMode }) => (
-  <ScrollView contentContainerStyle={style.grow} keyboardShouldPersistTaps="handled">
-    <EmptyState
-      caption={indexing ? WORDS.search.noneYet : WORDS.search.noneCaption[mode]}
-      icon={GLYPHS.search}
-      role="status"
-      title={WORDS.search.none}
-    >
-      {onMode && (
-        <Button onPress={() => onMode(OTHER_MODE[mode])} variant="quiet">
-          {WORDS.search.tryMode[OTHER_MODE[mode]]}
-        </Button>
-      )}
-    </EmptyState>
-  </ScrollView>
+  <EmptyState
+    caption={indexing ? WORDS.search.noneYet : WORDS.search.noneCaption[mode]}
+    icon={GLYPHS.search}
+    role="status"
+    title={WORDS.search.none}
+  >
+    {onMode && (
+      <Button onPress={() => onMode(OTHER_MODE[mode])} variant="quiet">
+        {WORDS.search.tryMode[OTHER_MODE[mode]]}
+      </Button>
+    )}
+  </EmptyState>
 );
 
 NoMatches.propTypes = {

@@ -10,7 +10,7 @@ import { style } from '../Search.style';
 
 const SCREENFUL = 7;
 
-export const Results = ({ answer, busy, mode, onMore, onOpen }) => {
+export const Results = ({ answer, busy, mode, notice, onMore, onOpen }) => {
   const list = useRef();
   const { limit, query, results } = answer;
   const count = answer.mode === mode ? WORDS.search.count : WORDS.search.fallbackCount;
@@ -30,9 +30,12 @@ export const Results = ({ answer, busy, mode, onMore, onOpen }) => {
         ) : undefined
       }
       ListHeaderComponent={
-        <Text aria-live="polite" bold color="muted" size="caption" style={style.count}>
-          {busy ? `${WORDS.search.searching}…` : count(results.length, results.length === limit)}
-        </Text>
+        <>
+          {notice}
+          <Text aria-live="polite" bold color="muted" size="caption" style={style.count}>
+            {busy ? `${WORDS.search.searching}…` : count(results.length, results.length === limit)}
+          </Text>
+        </>
       }
       onEndReached={onMore}
       onEndReachedThreshold={0.5}
@@ -47,6 +50,7 @@ Results.propTypes = {
   answer: PropTypes.object.isRequired,
   busy: PropTypes.bool.isRequired,
   mode: PropTypes.string.isRequired,
+  notice: PropTypes.node,
   onMore: PropTypes.func.isRequired,
   onOpen: PropTypes.func.isRequired,
 };

@@ -3,4 +3,5 @@ export * from './Indexing';
 export * from './NoMatches';
 export * from './Problem';
 export * from './Results';
+export * from './Searching';
 export * from './Suggestions';
