@@ -20,4 +20,4 @@ export const quantize = (vector) => {
 };
 
 /** The vector of length 1 that stored bytes stand for. */
-export const restore = (bytes) => unit(Float32Array.from(Int8Array.from(bytes)));
+export const restore = (bytes) => unit(new Float32Array(new Int8Array(bytes)));
