@@ -104,6 +104,8 @@ export const createClient = ({
           ...(credential && { authorization: `Bearer ${credential}` }),
           ...(format.accept && { accept: format.accept }),
         },
+        // No answer may be cached, so a browser need not look on its disk first.
+        cache: 'no-store',
         signal: controller.signal,
       });
       return await readAnswer(response, format);

@@ -137,3 +137,18 @@ it('shows a note that a restore brings back, after its text had joined another n
   assert.deepEqual(await onServer(), { 'Plan.md': 'old', 'Plan (conflict).md': 'new' });
   assert.deepEqual(await phone.notes(), await onServer());
 });
+
+it("versions another device's text that it brings back, before its own edit replaces that", onSqlite, async (t) => {
+  const { device, ids, vaultId, versionsOf } = await rig.scene({ 'A.md': 'base' });
+  const [phone, laptop] = [await device(), await device()];
+  const restore = await copyDataFolder(t);
+  await laptop.edit(ids['A.md'], 'theirs');
+  await laptop.sync();
+  await phone.sync();
+  await phone.edit(ids['A.md'], 'mine');
+  await restore();
+
+  await phone.sync();
+  await phone.replica.recoverVault(vaultId);
+  assert.deepEqual([await phone.notes(), await versionsOf(ids['A.md'])], [{ 'A.md': 'mine' }, ['theirs', 'base']]);
+});

@@ -1,7 +1,7 @@
 import { setHead } from './store.js';
 import { parseStored } from './stored.js';
 
-const SHARD_ROWS = 128;
+const SHARD_ROWS = 64;
 const PREVIEW_RECENT = 20;
 const PREVIEW_TOP = 50;
 

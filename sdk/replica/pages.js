@@ -65,7 +65,8 @@ export const storePage = async (context, view, page, { rows, blobs }, results) =
   const { store } = context;
   const { vaultId, listing } = view;
   const tokens = blobs.map(([token]) => token);
-  await store.writeBlobs(blobs).catch(async (error) => {
+  const [beforehand, together] = context.storage.isAtomic ? [[], blobs] : [blobs, []];
+  await store.writeBlobs(beforehand).catch(async (error) => {
     await store.removeBlobs(tokens);
     throw error;
   });
@@ -83,6 +84,7 @@ export const storePage = async (context, view, page, { rows, blobs }, results) =
       const text = listing.rows.get(id)?.text;
       return text && text !== row?.text ? [text] : [];
     });
+    for (const [token, text] of together) next.put(text, token);
     listing.write(next, vaultId, rows);
     const runs = [...new Set([...head.runs, ...page.rows.map(({ cursor }) => runOf(cursor))])].slice(-RUNS_KEPT);
     const caughtUp = !page.more && { have: seqOf(page.cursor), isComplete: true };

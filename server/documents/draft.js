@@ -114,13 +114,20 @@ export const createDraft = ({ trx, vault, actor, now }) => {
       return entry;
     },
 
-    /** Replaces what a note or file holds. Equal content changes nothing, and is never stale. `keepOld` versions it. */
-    async update(entry, content, { ifMatch, source = actor.source, updatedAt = now, keepOld = false } = {}) {
+    /**
+     * Replaces what a note or file holds. Equal content changes nothing, and is never stale. `keepOld` versions the text
+     * that it replaces, and `keepNew` both, even when no version is due.
+     */
+    async update(
+      entry,
+      content,
+      { ifMatch, source = actor.source, updatedAt = now, keepOld = false, keepNew = false } = {},
+    ) {
       requireLive(entry);
       if (vault.ownerId !== actor.userId) await documentAccess(trx, actor.userId, entry.id, 'edit');
       if (entry.etag === content.etag && source !== 'restore') return entry;
       checkEtag(entry, ifMatch);
-      const due = entry.kind === 'note' && history.isDue(entry, source);
+      const due = entry.kind === 'note' && (keepNew || history.isDue(entry, source));
       tree.set(entry, {});
       if (entry.kind === 'note' && (due || keepOld || entry.deviceId !== stamp.deviceId)) history.keep(entry);
       Object.assign(entry, hold(entry, content), stamp, { source, updatedAt });

@@ -62,7 +62,8 @@ const update = async (draft, change) => {
     if (isEdit && !isCurrent) return keepAsCopy(draft, entry, id, content);
     if (!keepsItsPlace) await relocate(draft, entry, path);
   }
-  if (isEdit) await draft.update(entry, content, { keepOld: recovering || !isCurrent });
+  // A text that is brought back may be another device's, which this one's next save must not thin away.
+  if (isEdit) await draft.update(entry, content, { keepOld: !isCurrent, keepNew: recovering });
   return applied(docId, content);
 };
 
