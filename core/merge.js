@@ -84,10 +84,10 @@ const mergeWords = (texts, deadline) => {
 
 /**
  * Joins two edits of one text, line by line and then word by word. Where both changed the same words, both versions
- * are kept between conflict markers and `clean` is false.
+ * of those lines are kept, between conflict markers unless `marked` is false, and `clean` is false.
  * @returns {{ text: string, clean: boolean }}
  */
-export const mergeTexts = (base, mine, theirs) => {
+export const mergeTexts = (base, mine, theirs, { marked = true } = {}) => {
   const deadline = Date.now() + TIME_BUDGET_MS;
   const lineEnd = mine.includes('\r\n') ? '\r\n' : '\n';
   const ended = (text) => (text === '' || text.endsWith('\n') ? text : text + lineEnd);
@@ -96,6 +96,7 @@ export const mergeTexts = (base, mine, theirs) => {
   const text = mergeParts([base, mine, theirs].map(linesOf), deadline, (original, ours, others) => {
     const merged = mergeWords([original, ours, others], deadline);
     clean &&= merged !== undefined;
+    if (!marked) return merged ?? ended(ours) + others;
     return merged ?? ['<<<<<<< mine', ours, '=======', others, '>>>>>>> theirs'].map(ended).join('');
   });
   return { text, clean };

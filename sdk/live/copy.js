@@ -1,9 +1,8 @@
 import { createJournal } from './journal.js';
 import { erase, headKey, madeAt, piecesOf, readHead } from './keys.js';
-import { weave } from './weave.js';
 import { VaultError } from '../../core/errors.js';
 import { applyEdits, liveText } from '../../core/live.js';
-import { textEdits } from '../../core/merge.js';
+import { mergeTexts, textEdits } from '../../core/merge.js';
 import { byteLength, checkNoteText, hasLoneSurrogate } from '../../core/text.js';
 
 /** Own edits are stored at once. Other people's can be fetched again, so they wait and go together. */
@@ -123,7 +122,8 @@ const createCopy = (host, head) => {
       const from = unsaved?.base === base ? unsaved.body : base;
       // A note that edits have merged past the limit may still be cut down.
       if (hasLoneSurrogate(body) || byteLength(body) > byteLength(from)) checkNoteText(body);
-      applyEdits(journal.doc, textEdits(current, weave(from, body, current)));
+      const merged = current === from ? body : mergeTexts(from, body, current, { marked: false }).text;
+      applyEdits(journal.doc, textEdits(current, merged));
       unsaved = { base, body };
       await flush();
       unsaved = undefined;
@@ -145,6 +145,9 @@ const createCopy = (host, head) => {
       notify();
       await flush();
     },
+
+    /** The server has no such shared note. If it still stands in the owner's vault, a restore may have undone edits. */
+    remove: async () => copy.retire('removed', await host.standingText(head)),
   };
   return copy;
 };

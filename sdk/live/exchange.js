@@ -30,7 +30,7 @@ export const exchange = async (host, copyOf, note) => {
   try {
     answer = await host.client.exchangeUpdates(request, { timeout, signal: host.signal });
   } catch (error) {
-    if (error.code === 'not_found') return copy?.retire('removed');
+    if (error.code === 'not_found') return copy?.remove();
     if (outgoing && FOR_GOOD.has(error.code)) await copy.retire('reset');
     else if (outgoing && error.status === 413) outgoing.refuse(error);
     else throw error;

@@ -92,7 +92,7 @@ export const createSession = (host, copy, { exchange, onClose }) => {
     refused: (message) => (message.code === 'note_too_large' ? answer('refuse')(message) : startOver()),
     removed() {
       disconnect();
-      copy.retire('removed').then(host.requestSync, lose);
+      copy.remove().then(host.requestSync, lose);
     },
     join: presence.hear,
     awareness: presence.hear,

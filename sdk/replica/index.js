@@ -1,5 +1,5 @@
 import { createBoard } from './board.js';
-import { editVault } from './editing.js';
+import { editVault, readTexts } from './editing.js';
 import { addCopy, isLiveText } from './notes.js';
 import { recoverVault, salvage } from './recovery.js';
 import { createReview } from './review.js';
@@ -120,6 +120,17 @@ const liveHost = (context) => {
     changed({ vaultId, id }) {
       showLive({ vaultId, id });
       context.channel?.post({ note: { vaultId, id } });
+    },
+    /** The text that the change feed last gave for one of the account's own notes, unless that is deleted. */
+    async standingText({ vaultId, id }) {
+      const { store } = context;
+      if (!store.root.vaults[vaultId] || store.root.vaults[vaultId].state === 'deleted') return undefined;
+      const view = context.viewOf(vaultId);
+      await view.load();
+      return store.read(async () => {
+        const row = view.get(id);
+        return row?.text && !row.deletedAt ? (await readTexts(context, view, [row.text]))[0] : undefined;
+      });
     },
     saveCopy(note, body) {
       // A vault is forgotten together with its unsent changes.
