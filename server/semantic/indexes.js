@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 
 import { createVectorIndex } from './vectorIndex.js';
 
-const CACHED_BYTES = 192 * 1024 * 1024;
+const CACHED_BYTES = 160 * 1024 * 1024;
 const IDLE_MS = 30 * 60_000;
 const PAGE_NOTES = 100;
 
@@ -40,9 +40,23 @@ export const createIndexes = (app, embedder, cachedBytes = CACHED_BYTES) => {
     return notes.size === PAGE_NOTES;
   };
 
-  const catchUp = async (vaultId) => {
+  /** Sized beforehand, since growing in steps would leave several times as much garbage. */
+  const open = async (vaultId) => {
     const { width } = await embedder.load();
-    const held = cache.get(vaultId) ?? { index: createVectorIndex(width), revision: 0 };
+    const { bytes } = await app.db
+      .selectFrom('embeddedNotes')
+      .innerJoin('embeddings', 'embeddings.docId', 'embeddedNotes.docId')
+      .select((eb) => eb.fn.sum(eb.fn('length', ['vector'])).as('bytes'))
+      .where('vaultId', '=', vaultId)
+      .where('model', '=', embedder.model.id)
+      .executeTakeFirst();
+    const index = createVectorIndex(width);
+    index.makeRoom(Number(bytes) / width);
+    return { index, revision: 0 };
+  };
+
+  const catchUp = async (vaultId) => {
+    const held = cache.get(vaultId) ?? (await open(vaultId));
     while (await readPage(vaultId, held)) await setImmediate();
     // Deleted first, since the cache would keep the size that it knew. A vault past the whole budget is held alone.
     cache.delete(vaultId);

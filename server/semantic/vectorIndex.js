@@ -1,15 +1,16 @@
 import { createSignFilter } from './signFilter.js';
 import { unit } from './vectors.js';
 
-const GROWTH = 1.5;
+const GROWTH = 1.2;
 const FIRST_ROWS = 64;
 const BYTES_PER_NOTE = 400;
-/** How many rows the sign filter hands on to be scored in full: this many at least, and more in a large index. */
-const SHORTLIST = 1000;
+/** The sign filter hands on rows of this many bytes for each note wanted, so more rows where it has fewer signs. */
+const SHORTLIST_BYTES = 16_000;
 const SHORTLIST_SHARE = 0.005;
 const WIDENING = 8;
 /** Noise is measured again once this share of the rows has changed. */
 const NOISE_LASTS = 0.1;
+const NOISE_NOTES = 10;
 
 const resized = (array, length) => {
   const next = new array.constructor(length);
@@ -81,7 +82,8 @@ export const createVectorIndex = (width) => {
 
   /** A long note can fill the shortlist alone, so the list widens until it holds enough notes. */
   const bestNear = (query, limit) => {
-    for (let wanted = Math.max(SHORTLIST, live * SHORTLIST_SHARE); wanted < live; wanted *= WIDENING) {
+    const least = Math.max((limit * SHORTLIST_BYTES) / width, live * SHORTLIST_SHARE);
+    for (let wanted = least; wanted < live; wanted *= WIDENING) {
       const rows = filter.shortlist(query, values, inverseLengths, owners.length, (wanted * owners.length) / live);
       const best = bestOfEachNote(query, rows);
       if (best.size >= limit) return best;
@@ -91,6 +93,9 @@ export const createVectorIndex = (width) => {
 
   return {
     bytes: () => inverseLengths.length * (width * 1.125 + 16) + notes.size * BYTES_PER_NOTE,
+
+    /** Takes the memory for `count` more rows at once. */
+    makeRoom,
 
     /**
      * Replaces a note's vectors. With no chunks, that removes it.
@@ -133,7 +138,7 @@ export const createVectorIndex = (width) => {
     /** The median similarity of the model's `decoys` to their nearest windows. It grows with the vault's breadth. */
     noiseOf(decoys) {
       if (changedRows > live * NOISE_LASTS) {
-        const nearest = (decoy) => [...bestNear(decoy, 1).values()].reduce((a, b) => Math.max(a, b), 0);
+        const nearest = (decoy) => [...bestNear(decoy, NOISE_NOTES).values()].reduce((a, b) => Math.max(a, b), 0);
         noise = Float32Array.from(decoys, nearest).sort()[decoys.length >> 1];
         changedRows = 0;
       }

@@ -10,7 +10,9 @@ export const dot = (a, b, offset = 0) => {
 /** The vector scaled to length 1. */
 export const unit = (vector) => {
   const length = Math.sqrt(dot(vector, vector)) || 1;
-  return vector.map((value) => value / length);
+  const scaled = vector.slice();
+  for (let i = 0; i < scaled.length; i += 1) scaled[i] /= length;
+  return scaled;
 };
 
 /** A vector's direction as one signed byte for each dimension, which is how it is stored. */

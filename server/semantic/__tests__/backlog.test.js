@@ -36,6 +36,7 @@ test('a plan that the operator changed is noticed with no request', async () => 
 test('newest notes go first, and accounts take turns even inside one long note', async (t) => {
   const long = Array.from({ length: 80 }, (_, n) => filler(50, n * 50)).join('\n\n');
   const first = await server.vaultWith({ 'Oldest.md': 'a', 'Long.md': long, 'Newest.md': 'b' });
+  server.travel(5000);
   await server.vaultWith({ 'Other.md': 'c' });
   const { embedder } = server.app.semantic;
   const cheap = await embedder.embedChunk({ title: '', text: 'a', windows: [{ start: 0, end: 1, headings: [] }] });
