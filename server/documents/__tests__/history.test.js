@@ -46,6 +46,13 @@ describe('versions', () => {
     assert.deepEqual(await history(), ['restore: first', 'api: second', 'app: first']);
   });
 
+  it('keep recent text that a restore on the same device replaces', async () => {
+    const { owner, note, versions, history } = await start();
+    await owner.save(note, 'second');
+    await owner.ok('POST', `/documents/${note.id}/versions/${(await versions())[0].id}/restore`);
+    assert.deepEqual(await history(), ['restore: first', 'app: second', 'app: first']);
+  });
+
   it('are the newest hundred, and older text is dropped', async () => {
     const { api, note, versions, storedTexts } = await start();
     for (let n = 1; n <= 105; n += 1) await api.save({ ...note, etag: '*' }, `text ${n}`);
