@@ -38,6 +38,7 @@ test('newest notes go first, and accounts take turns even inside one long note',
   const first = await server.vaultWith({ 'Oldest.md': 'a', 'Long.md': long, 'Newest.md': 'b' });
   server.travel(5000);
   await server.vaultWith({ 'Other.md': 'c' });
+  await server.embed(0);
   const { embedder } = server.app.semantic;
   const cheap = await embedder.embedChunk({ title: '', text: 'a', windows: [{ start: 0, end: 1, headings: [] }] });
   const { mock } = t.mock.method(embedder, 'embedChunk', async () => cheap);
