@@ -76,7 +76,7 @@ export const finding = {
     title: { free: 'Upgrade to Pro', pro: 'You have Pro' },
     caption: {
       free: 'Find the note that you half remember, in a vault of any size.',
-      pro: 'All of this is on, for every device that you sign in on.',
+      pro: 'It works on all your devices.',
     },
     semantic: { title: 'Semantic search', caption: 'Find notes by meaning, and see related ones as you write.' },
     unlimited: { title: 'Unlimited notes', caption: `Free holds ${PLANS.free.documents}.` },
