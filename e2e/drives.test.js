@@ -129,7 +129,7 @@ test('a mass delete on the drive waits to be undone or confirmed', needs('rclone
 
   await loseFiles();
   await device.assertAccessible();
-  await device.button('Copy them back to the drive').click();
+  await device.button('Copy back to the drive').click();
   await eventually(() => assert.deepEqual(folder.texts(), notes));
 
   await loseFiles();

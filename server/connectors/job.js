@@ -13,7 +13,8 @@ const files = (count) => (count === 1 ? '1 file' : `${count} files`);
 
 const warningOf = ({ pendingDeletions, problems: [first, ...others] }) => {
   if (pendingDeletions > 0) {
-    return `${files(pendingDeletions)} went missing from the drive. Delete their notes too, or copy them back?`;
+    const [notes, them] = pendingDeletions === 1 ? ['its note', 'it'] : ['their notes', 'them'];
+    return `${files(pendingDeletions)} went missing from the drive. Delete ${notes} too, or copy ${them} back?`;
   }
   return first && `${files(others.length + 1)} could not be synced. "${first.path}": ${first.reason}`;
 };

@@ -1,9 +1,16 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
 
 import { openView } from './view.js';
 import { VaultError } from '../../core/errors.js';
 
 const BATCH_WRITES = 200;
+const LINGER_MS = 1;
+
+/** Waits for as long as uploads keep arriving. A commit holds up every other request, so fewer and fuller ones win. */
+const gather = async (queue) => {
+  for (let seen = 0; seen < queue.length && queue.length < BATCH_WRITES; await sleep(LINGER_MS).then(breathe))
+    seen = queue.length;
+};
 
 /**
  * Lets the uploads that one client has in flight share a commit, and so one wait for the disk.
@@ -33,6 +40,7 @@ export const createBatches = (app) => {
   const drain = async (key, { actor, vault }) => {
     const queue = queues.get(key);
     for (await breathe(); queue.length > 0; await breathe()) {
+      await gather(queue);
       const batch = queue.splice(0, BATCH_WRITES);
       await app.writer
         .write(actor, vault.id, (draft) => attempt(draft, batch))

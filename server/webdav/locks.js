@@ -1,17 +1,17 @@
 import { dav } from './xml.js';
 import { VaultError } from '../../core/errors.js';
 import { folderOf, isInside } from '../../core/paths.js';
+import { prepared } from '../database/prepared.js';
+
+const unexpired = prepared((db, vaultId, now) =>
+  db.selectFrom('davLocks').selectAll().where('vaultId', '=', vaultId).where('expiresAt', '>', now),
+);
 
 export const locked = () => new VaultError(423, 'locked', 'Another WebDAV client has locked this.');
 
 /** The vault's unexpired locks. They bind WebDAV clients only: the app and the API always write. */
 export const readLocks = async (db, vaultId, now) => {
-  const all = await db
-    .selectFrom('davLocks')
-    .selectAll()
-    .where('vaultId', '=', vaultId)
-    .where('expiresAt', '>', now)
-    .execute();
+  const all = await unexpired(db, vaultId, now);
 
   /** The locks that cover a path: its own, and deep ones above it. */
   const on = (key) =>

@@ -27,11 +27,13 @@ export const entryReader = (shape) => {
   return async (db, vaultId, path) => (await read(db, vaultId, foldName(path)))[0];
 };
 
+const readAsides = prepared((db, vaultId) => asidesOf(db, vaultId).select('backupId'));
+
 /** A draft as WebDAV sees it: with its locks, without the notes that are set aside, and making no missing folders. */
 export const openView = async (draft) => {
   const { trx, vault } = draft;
   const locks = await readLocks(trx, vault.id, draft.now);
-  const asides = await asidesOf(trx, vault.id).select('backupId').execute();
+  const asides = await readAsides(trx, vault.id);
   const hidden = new Set(asides.map(({ entryId }) => entryId));
 
   const find = async (path) => {

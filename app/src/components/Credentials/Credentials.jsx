@@ -11,7 +11,7 @@ import { Row } from '../Row';
 import { Secret } from '../Secret';
 import { Text } from '../Text';
 
-/** App passwords or API tokens, by the client's three methods for that kind. A new one's secret is shown above them. */
+/** App passwords or API tokens, by the client's three methods for that kind. A new secret appears by the button. */
 export const Credentials = ({ create, list, revoke, words }) => {
   const { confirm, prompt } = useDialogs();
   const { toast, toastError } = useToast();
@@ -62,15 +62,13 @@ export const Credentials = ({ create, list, revoke, words }) => {
     <>
       <Heading>{words.heading}</Heading>
       {made && <Secret secret={made.secret} title={words.made(made.label)} />}
+      <Button icon={GLYPHS.add} onPress={handleCreate} style={style.create}>
+        {words.create}
+      </Button>
       <Awaited load={held}>
-        {(credentials) => (
-          <>
-            {credentials.length > 0 ? credentials.map(renderCredential) : <Text color="muted">{words.empty}</Text>}
-            <Button icon={GLYPHS.add} onPress={handleCreate} style={style.create}>
-              {words.create}
-            </Button>
-          </>
-        )}
+        {(credentials) =>
+          credentials.length > 0 ? credentials.map(renderCredential) : <Text color="muted">{words.empty}</Text>
+        }
       </Awaited>
     </>
   );

@@ -1,6 +1,6 @@
 import StyleSheet from 'react-native-extended-stylesheet';
 
 export const style = StyleSheet.create({
-  create: { marginTop: '$spaceM' },
+  create: { marginVertical: '$spaceS' },
   revoke: { marginLeft: '$spaceS' },
 });

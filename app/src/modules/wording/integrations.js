@@ -111,7 +111,7 @@ export const integrations = {
       disconnected: () => 'Disconnected',
     },
     syncNow: 'Sync now',
-    keep: 'Copy them back to the drive',
+    keep: 'Copy back to the drive',
     deleteToo: (count) => `Delete ${countOf(count, 'note')} too`,
     deleteQuestion: (count) => ({
       title: `Delete ${countOf(count, 'note')}?`,

@@ -89,6 +89,7 @@ export const FolderChoice = ({ draft, first, onChangeDrive, vaults }) => {
           )
         }
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={style.header}
         renderItem={({ item }) => <Row icon={GLYPHS.folder} onPress={() => browse.run(item.id)} title={item.name} />}
       />
     </Screen>
