@@ -4,12 +4,16 @@ import { openView } from './view.js';
 import { VaultError } from '../../core/errors.js';
 
 const BATCH_WRITES = 200;
+const ENOUGH_WRITES = 8;
 const LINGER_MS = 1;
 
-/** Waits for as long as uploads keep arriving. A commit holds up every other request, so fewer and fuller ones win. */
+/** Waits while uploads keep arriving. A commit holds up every other request, so fuller ones win. */
 const gather = async (queue) => {
-  for (let seen = 0; seen < queue.length && queue.length < BATCH_WRITES; await sleep(LINGER_MS).then(breathe))
+  for (let seen = 0; seen < queue.length && queue.length < ENOUGH_WRITES;) {
     seen = queue.length;
+    await sleep(LINGER_MS);
+    await breathe();
+  }
 };
 
 /**

@@ -28,6 +28,19 @@ it('lets in only a live app password, with its own e-mail, to its own vaults', a
   assert.equal((await as(email, dav.secret)).status, 401);
 });
 
+it('judges each of many requests at once by its own password and vault', async () => {
+  const [dav, stranger] = [await mount(server), await mount(server)];
+  const basic = ({ account }, { secret }) => ({ authorization: `Basic ${btoa(`${account.email}:${secret}`)}` });
+  const round = () =>
+    Promise.all([
+      dav.status('PROPFIND', ''),
+      stranger.status('PROPFIND', ''),
+      dav.status('PROPFIND', '', undefined, basic(stranger, stranger)),
+      dav.status('PROPFIND', '', undefined, basic(dav, stranger)),
+    ]);
+  assert.deepEqual(await Promise.all(Array.from({ length: 10 }, round)), Array(10).fill([207, 207, 404, 401]));
+});
+
 it('lists an empty folder, one level or all, at the same address after the vault is renamed', async () => {
   const dav = await mount(server);
   await dav.owner.addNote(dav.vault, '🌱/deep/a.md');
