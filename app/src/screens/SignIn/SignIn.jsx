@@ -20,6 +20,8 @@ const MODES = [
   { label: WORDS.signIn.signUp, value: true },
 ];
 
+const lacksInvite = (health, code) => health?.inviteRequired && code.trim() === '';
+
 export const SignIn = () => {
   const { settings, startSession } = useApp();
   // Read once, or the picture would go, and the form jump, when a keyboard shortens the window.
@@ -41,11 +43,15 @@ export const SignIn = () => {
       if (!server) return undefined;
       if (!creating) return enter(server, 'signIn', details);
       // Only now is it sure whether this server asks for a code.
-      if (health.inviteRequired && inviteCode.trim() === '') return showInviteFault();
+      if (lacksInvite(health, inviteCode)) return showInviteFault();
 
       return enter(server, 'signUp', { ...details, inviteCode });
     },
-    rules: { email: accountFaults.email, password: creating ? accountFaults.password : passwordFault },
+    rules: {
+      email: accountFaults.email,
+      password: creating ? accountFaults.password : passwordFault,
+      inviteCode: (text) => creating && lacksInvite(choice.health, text) && WORDS.signIn.inviteMissing,
+    },
   });
 
   const showInviteFault = (message = WORDS.signIn.inviteMissing) => form.setError('inviteCode', { message });
