@@ -20,7 +20,11 @@ export const request = async (address, { body, ...options }) => {
   const { protocol, origin } = new URL(address);
   const transport = await import(protocol === 'https:' ? 'node:https' : 'node:http');
   return new Promise((resolve, reject) => {
-    const sending = transport.request(address, options, (answer) => resolve(asResponse(answer)));
+    const sending = transport.request(address, options, (answer) => {
+      // No one reads an empty answer, and an unread one keeps the process alive until the server hangs up.
+      if (answer.statusCode === 204) answer.resume();
+      resolve(asResponse(answer));
+    });
     sending.on('error', (error) =>
       reject(
         options.signal.aborted ? error : unreachable(`${origin} cannot be reached: ${error.message || error.code}`),
