@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 import { FEED_NEXT } from '../../core/feed.js';
 
@@ -17,7 +17,8 @@ const ANY_ORIGIN = {
 
 /** Security headers for every answer. A route that serves a page sets its own policy and caching over these. */
 export const sendSafeHeaders = async (app) => {
-  await app.register(helmet, {
+  // Fastify's own plugin would build these anew for every request.
+  const protect = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: { defaultSrc: ["'none'"], baseUri: ["'none'"], formAction: ["'self'"], frameAncestors: ["'none'"] },
@@ -28,9 +29,9 @@ export const sendSafeHeaders = async (app) => {
     frameguard: { action: 'deny' },
     strictTransportSecurity: app.settings.exposed && { maxAge: YEAR_SECONDS, includeSubDomains: false },
   });
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.raw.setHeader('cache-control', 'no-store');
-    done();
+    protect(request.raw, reply.raw, done);
   });
   // WebDAV has its own use for OPTIONS, and browsers resend its password by themselves.
   await app.register(cors, {
