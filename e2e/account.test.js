@@ -98,7 +98,8 @@ test('deleting the account ends sign-in and tokens, and leaves nothing on its de
   const [device, other] = devices;
   const token = stage.server.as((await account.ok('POST', '/tokens', { label: 'Script' })).secret);
   assert.match(JSON.stringify(await storedOn(device)), /Diary/);
-  await device.page.evaluate(() => localStorage.setItem('mdvault/unsaved/1', 'Typed as a tab closed'));
+  const draftKey = ['mdvault', 'unsaved', stage.server.url, account.email, '1'].map(encodeURIComponent).join('/');
+  await device.page.evaluate((key) => localStorage.setItem(key, 'Typed as a tab closed'), draftKey);
 
   await device.row('Delete account').click();
   await device.text('1 vault and 1 note').waitFor();

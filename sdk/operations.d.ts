@@ -333,7 +333,7 @@ export interface Operations {
       id: string;
       vaultId: string;
       role: 'user' | 'assistant';
-      kind: 'question' | 'quoted' | 'written' | 'nothing_relevant' | 'still_indexing';
+      kind: 'question' | 'quoted' | 'written' | 'nothing_relevant' | 'still_indexing' | 'erased';
       content: string;
       sourceDocIds: string[];
       sources: { docId: string; title: string; path: string; passage: number[] }[];
@@ -776,7 +776,7 @@ export interface Operations {
     id: string;
     vaultId: string;
     role: 'user' | 'assistant';
-    kind: 'question' | 'quoted' | 'written' | 'nothing_relevant' | 'still_indexing';
+    kind: 'question' | 'quoted' | 'written' | 'nothing_relevant' | 'still_indexing' | 'erased';
     content: string;
     sourceDocIds: string[];
     sources: { docId: string; title: string; path: string; passage: number[] }[];
@@ -785,7 +785,7 @@ export interface Operations {
       id: string;
       vaultId: string;
       role: 'user' | 'assistant';
-      kind: 'question' | 'quoted' | 'written' | 'nothing_relevant' | 'still_indexing';
+      kind: 'question' | 'quoted' | 'written' | 'nothing_relevant' | 'still_indexing' | 'erased';
       content: string;
       sourceDocIds: string[];
       sources: { docId: string; title: string; path: string; passage: number[] }[];

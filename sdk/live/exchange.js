@@ -19,10 +19,12 @@ const textOf = ({ update }) => {
  * One request that sends a note's unsent edits and fetches what the device lacks. Every answer that ends a copy is
  * dealt with here, also when a socket heard it first.
  * @param {(note: object, first?: object) => Promise<object | undefined>} copyOf
- * @returns {Promise<object | undefined>} the device's copy afterwards; none if the note is not shared with the account
+ * @returns {Promise<object | undefined>} the device's copy afterwards, if it has one
  */
 export const exchange = async (host, copyOf, note) => {
   const copy = await copyOf(note);
+  if (!copy && !host.isLive(note)) return undefined;
+  const etag = host.etagOf(note);
   const outgoing = copy?.outgoing();
   const timeout = !copy || outgoing?.update.length > LARGE_UPDATE ? LARGE_TIMEOUT_MS : undefined;
   const request = { id: note.id, ...copy?.position(), update: outgoing?.update };
@@ -37,7 +39,8 @@ export const exchange = async (host, copyOf, note) => {
     return exchange(host, copyOf, note);
   }
   if (typeof answer?.update !== 'string') throw unreachable('Something other than your server answered.');
-  if (copy?.ended) return exchange(host, copyOf, note);
+  // A plain edit may have overtaken a first answer.
+  if (copy ? copy.ended : host.etagOf(note) !== etag) return exchange(host, copyOf, note);
 
   if (copy && !answer.reset && answer.epoch === copy.head.epoch) {
     outgoing?.acknowledge(answer);

@@ -30,15 +30,16 @@ export const createLive = async (host) => {
   const held = () => [...notes.values()].filter(({ ended }) => !ended);
   const sessionsOf = (id) => [...sessions].filter(([, noteId]) => noteId === id).map(([session]) => session);
 
-  const copyOf = (note, first) =>
-    inTurn(note.id, async () => {
-      const known = notes.get(note.id);
-      const copy = known?.text && !known.ended ? known : await (await engine()).openCopy(host, note, first);
-      if (copy) notes.set(note.id, copy);
-      else notes.delete(note.id);
-      if (copy) copy.head.path = note.path;
-      return copy;
-    });
+  const load = async (note, first) => {
+    const known = notes.get(note.id);
+    const copy = known?.text && !known.ended ? known : await (await engine()).openCopy(host, note, first);
+    if (copy) notes.set(note.id, copy);
+    else notes.delete(note.id);
+    if (copy) copy.head.path = note.path;
+    return copy;
+  };
+  // A copy that was made while a plain edit is queued would lack it, and the next save would then bring it in twice.
+  const copyOf = (note, first) => inTurn(note.id, () => load(note, host.isLive(note) ? first : undefined));
   const exchange = async (note) => (await engine()).exchange(host, copyOf, note);
 
   const syncNote = async (note, isListed) => {
@@ -75,10 +76,14 @@ export const createLive = async (host) => {
 
     read: async (note) => (await copyOf(note))?.text.toString(),
 
-    async save(note, change) {
-      const text = await (await copyOf(note))?.save(change);
-      if (text !== undefined) host.requestSync();
-      return text;
+    /** Saves in the shared text, or through `savePlainly` if that is not here. It cannot arrive between the two. */
+    async save(note, change, savePlainly) {
+      let copy;
+      const saved = await inTurn(note.id, async () => !(copy = await load(note)) && savePlainly());
+      if (!copy) return saved;
+      const body = await copy.save(change);
+      host.requestSync();
+      return { id: note.id, body, conflict: false };
     },
 
     /** Sends unsent edits and fetches others'. A note that is no longer listed is let go once the server confirms it. */

@@ -56,6 +56,7 @@ const createContext = ({
 
   const context = {
     client,
+    scope,
     storage,
     newId: () => inTimeOrder(newId(), now()),
     timers,
@@ -117,6 +118,7 @@ const liveHost = (context) => {
     requestSync: context.requestSync,
     signal: context.signal,
     isLive: ({ vaultId, id }) => isLiveText(context, context.viewOf(vaultId), context.viewOf(vaultId).get(id)),
+    etagOf: ({ vaultId, id }) => context.viewOf(vaultId).get(id)?.etag,
     changed({ vaultId, id }) {
       showLive({ vaultId, id });
       context.channel?.post({ note: { vaultId, id } });
@@ -221,6 +223,8 @@ export const openReplica = async (settings) => {
           .then(storage.remove),
       );
     },
+    /** Names this account and server, for keys in a storage other than the replica's. */
+    scope: context.scope,
     cache: context.cache,
     live: context.live,
 

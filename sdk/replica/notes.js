@@ -19,9 +19,13 @@ export const liveNoteOf = (vaultId, { id, path, crdtEpoch, etag, role = 'owner' 
   role,
 });
 
-/** Whether a note's text goes through the live extension: it is shared, and no plain edit of it is still queued. */
+/**
+ * Whether a note's text goes through the live extension: it is shared, and no plain edit of it is still queued. A restore
+ * from the trash carries the server's own text, and so is no edit.
+ */
 export const isLiveText = ({ live }, view, row) =>
-  Boolean(live && row && !row.deletedAt && row.etag !== null && (row.crdtEpoch || view.vaultId === SHARED));
+  Boolean(live && row && !row.deletedAt && (row.crdtEpoch || view.vaultId === SHARED)) &&
+  row.text === view.listing.rows.get(row.id)?.text;
 
 /** Adds a conflict copy of `original` to an edit, and gives its id. */
 export const addCopy = (context, view, { next, add }, original, body, base) => {
@@ -120,11 +124,9 @@ export const createNotes = (context, view) => {
     if (typeof base !== 'string') throw new TypeError('A save needs `base`, the text that the typing started from.');
     await view.load();
     const row = find(id);
-    if (isLiveText(context, view, row)) {
-      const text = await context.watchStorage(context.live.save(liveNoteOf(view.vaultId, row), { body, base }));
-      if (text !== undefined) return { id: row.id, body: text, conflict: false };
-    }
-    return editVault(context, view, (edit) => savePlain(edit, id, body, base));
+    const plainly = () => editVault(context, view, (edit) => savePlain(edit, id, body, base));
+    if (!isLiveText(context, view, row)) return plainly();
+    return context.watchStorage(context.live.save(liveNoteOf(view.vaultId, row), { body, base }, plainly));
   };
 
   const addNote = (edit, { path, body = '', updatedAt }) => {

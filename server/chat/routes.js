@@ -8,7 +8,7 @@ const messageFields = {
   id: string,
   vaultId: string,
   role: { ...string, enum: ['user', 'assistant'] },
-  kind: { ...string, enum: ['question', 'quoted', 'written', 'nothing_relevant', 'still_indexing'] },
+  kind: { ...string, enum: ['question', 'quoted', 'written', 'nothing_relevant', 'still_indexing', 'erased'] },
   content: string,
   sourceDocIds: array(string),
   sources: array(object({ docId: string, title: string, path: string, passage: array(integer) })),

@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { inChunks } from '../database/chunks.js';
 import { lockVault } from '../documents/queries.js';
 import { notFound } from '../errors.js';
 
 const PAGE = 50;
+const ERASED = {
+  kind: 'erased',
+  content: JSON.stringify('This answer came from a note that was deleted for good.'),
+  sources: '[]',
+};
 
 const messageOf = (row) => {
   const sources = JSON.parse(row.sources);
@@ -53,3 +59,16 @@ export const appendToThread = (app, vaultId, messages) =>
   });
 
 export const clearThread = (db, vaultId) => db.deleteFrom('chatMessages').where('vaultId', '=', vaultId).execute();
+
+/** Follows a write. An answer repeats its notes' words, so it is erased when one of them is. */
+export const eraseAnswers = async ({ trx, vault }, changes) => {
+  const gone = new Set(
+    changes.filter(({ entry }) => entry.kind === 'note' && !entry.etag).map(({ entry }) => entry.id),
+  );
+  if (gone.size === 0) return;
+  const answers = await threadOf(trx, vault.id).select(['id', 'sources']).where('sources', '!=', '[]').execute();
+  const citing = answers.filter(({ sources }) => JSON.parse(sources).some(({ docId }) => gone.has(docId)));
+  for (const ids of inChunks(citing.map(({ id }) => id))) {
+    await trx.updateTable('chatMessages').set(ERASED).where('id', 'in', ids).execute();
+  }
+};

@@ -5,7 +5,9 @@ import * as Y from 'yjs';
 import { applyRows, isInBody, updatesOf } from './log.js';
 import { liveText } from '../../core/live.js';
 import { findEmbeds } from '../../core/markdown/render.js';
+import { foldName, nameOf } from '../../core/paths.js';
 import { inChunks } from '../database/chunks.js';
+import { readEntry } from '../documents/queries.js';
 
 const MAY_EMBED = /!\[|<img|\]:/i;
 const DEFINITION = /^\[[^\]]+\]:/;
@@ -14,6 +16,7 @@ const INLINE_DATA = /data:image\/[^\s)"'>]+/g;
 const PARSED_LENGTH = 256 * 1024;
 
 const keyOf = (target) => hash('sha256', target, 'base64url');
+const barOf = (file) => `not ${file.id}`;
 
 /** The lines of a text that can take part in an embed. */
 const embedLines = (text) =>
@@ -62,21 +65,49 @@ export const embedsTypedByOwner = async (db, head, body, text) => {
   });
 };
 
-/** Lets a shared note's readers see these targets. Without this, a collaborator could name any file of the vault. */
-export const allowEmbeds = async (trx, docId, targets) => {
-  for (const chunk of inChunks([...new Set(targets)])) {
+const addKeys = async (trx, docId, keys) => {
+  for (const chunk of inChunks([...new Set(keys)])) {
     await trx
       .insertInto('ownerEmbeds')
-      .values(chunk.map((target) => ({ docId, targetHash: keyOf(target) })))
+      .values(chunk.map((targetHash) => ({ docId, targetHash })))
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
 };
 
-/** Those of the targets that the note's owner embedded. In a note that was never shared, that is all of them. */
-export const ownerEmbeds = async (db, note, targets) => {
-  if (!note.crdtEpoch || targets.length === 0) return targets;
+/** Lets a shared note's readers see these targets. Without this, a collaborator could name any file of the vault. */
+export const allowEmbeds = (trx, docId, targets) => addKeys(trx, docId, targets.map(keyOf));
+
+/** Gives `isOwners(target, file)`: whether the note's owner embedded it. In a note that was never shared, they did. */
+export const ownerEmbeds = async (db, note) => {
+  if (!note.crdtEpoch) return () => true;
   const rows = await db.selectFrom('ownerEmbeds').select('targetHash').where('docId', '=', note.id).execute();
-  const allowed = new Set(rows.map(({ targetHash }) => targetHash));
-  return targets.filter((target) => allowed.has(keyOf(target)));
+  const keys = new Set(rows.map(({ targetHash }) => targetHash));
+  return (target, file) => keys.has(keyOf(target)) && !keys.has(barOf(file));
+};
+
+/**
+ * Follows a write. When a file moves, its embeds are rewritten in the owner's name, a collaborator's too. So a file that
+ * only a collaborator has named is barred from that note under any name.
+ */
+export const barMovedFiles = async ({ trx, vault }, changes) => {
+  const moved = changes.filter(({ entry, before }) => before?.kind === 'file' && before.path !== entry.path);
+  if (moved.length === 0) return;
+  const nameKey = (path) => foldName(nameOf(path));
+  const shared = await trx.selectFrom('liveDocuments').select('docId').where('vaultId', '=', vault.id).execute();
+  for (const { docId } of shared) {
+    const note = await readEntry(trx, docId);
+    const targets = embedsAdded('', note.bytes.toString());
+    const names = new Set(targets.map(nameKey));
+    const isOwners = await ownerEmbeds(trx, note);
+    const isGuests = ({ before }) => {
+      const name = nameKey(before.path);
+      return names.has(name) && !targets.some((target) => nameKey(target) === name && isOwners(target, before));
+    };
+    await addKeys(
+      trx,
+      docId,
+      moved.filter(isGuests).map(({ entry }) => barOf(entry)),
+    );
+  }
 };

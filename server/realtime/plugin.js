@@ -1,6 +1,7 @@
 import plugin from 'fastify-plugin';
 
 import { followBodies, queueBody } from './body.js';
+import { barMovedFiles } from './embeds.js';
 import { createRooms } from './rooms.js';
 
 export default plugin(
@@ -10,6 +11,7 @@ export default plugin(
       createRooms(app, (trx, head) => queueBody(app, trx, head)),
     );
     followBodies(app, app.rooms);
+    app.writer.follow(barMovedFiles);
   },
   { name: 'realtime', dependencies: ['documents'] },
 );

@@ -30,6 +30,7 @@ const connect = (file, options) => {
     sqlite.pragma('journal_mode = WAL');
     // A power cut may take back the last batch, but the cursor goes back with it.
     sqlite.pragma('synchronous = NORMAL');
+    sqlite.pragma('secure_delete = ON');
     sqlite.pragma(`cache_size = -${CACHE_KIB}`);
     return sqlite;
   } catch (error) {
@@ -48,8 +49,8 @@ export const removeIndexFile = (file) => ['-wal', '-shm', ''].forEach((end) => r
  * @param {object} batch
  * @param {string} batch.file
  * @param {number} batch.after the counter that the run follows
- * @param {{ id: string, seq: number, commitId: string, note?: { title: string, path: string, tags: string[],
- *   bytes: Uint8Array } }[]} batch.changes without `note`, an entry that is not or no longer searchable
+ * @param {{ id: string, seq: number, commitId: string, isErased: boolean, note?: { title: string, path: string,
+ *   tags: string[], bytes: Uint8Array } }[]} batch.changes without `note`, an entry that is not or no longer searchable
  */
 export const writeChanges = ({ file, after, changes }) => {
   const sqlite = connect(file, { fileMustExist: true });
@@ -74,6 +75,9 @@ export const writeChanges = ({ file, after, changes }) => {
       const { lastInsertRowid: slot } = keep.run(known ?? null, id, seq, JSON.stringify({ id, length, path, tags }));
       addTerms.run(BigInt(slot), text);
     }
+    // A delete only marks a row, and its words stay in the file until the lists are merged.
+    const erases = changes.some(({ id, isErased }) => isErased && find.get(id));
+    if (erases) sqlite.exec("insert into terms (terms) values ('optimize')");
     sqlite.prepare('update cursor set seq = ?, commitId = ?').run(changes.at(-1).seq, changes.at(-1).commitId);
   };
   try {

@@ -52,7 +52,7 @@ export const createIndexer = (app, files) => {
 
   const readChanges = async (vaultId, after) => {
     const feed = entriesOf(db, vaultId).where('seq', '>', after);
-    const columns = ['id', 'seq', 'commitId', 'kind', 'deletedAt', 'size'];
+    const columns = ['id', 'seq', 'commitId', 'kind', 'deletedAt', 'size', 'etag'];
     const entries = await feed.clearSelect().select(columns).orderBy('seq').limit(BATCH_ENTRIES).execute();
     const sized = entries.map((entry) => ({ ...entry, size: isSearchable(entry) ? entry.size : 0 }));
     const [batch] = inBatches(sized, BATCH_BYTES);
@@ -66,13 +66,20 @@ export const createIndexer = (app, files) => {
       notes.set(entry.id, { title, path, tags, bytes: entry.bytes });
     }
     // A note saved between the two reads is missing here, and comes again later in the feed.
-    return batch.map(({ id, seq, commitId }) => ({ id, seq, commitId, note: notes.get(id) }));
+    return batch.map(({ id, seq, commitId, kind, etag }) => ({
+      id,
+      seq,
+      commitId,
+      isErased: kind === 'note' && !etag,
+      note: notes.get(id),
+    }));
   };
 
   const write = async (batch) => {
     const bytes = batch.changes.reduce((sum, { note }) => sum + (note?.bytes.length ?? 0), 0);
     const isSmall = bytes <= INLINE_BYTES && batch.changes.length <= INLINE_ENTRIES;
-    const failure = isSmall ? writeChanges(batch) : await pool.run(batch);
+    const failure =
+      isSmall && !batch.changes.some(({ isErased }) => isErased) ? writeChanges(batch) : await pool.run(batch);
     if (failure) throw Object.assign(new Error(failure.message), failure);
   };
 

@@ -54,10 +54,11 @@ export const createReader = (app) => {
     if (!note?.bytes || note.deletedAt) throw notFound('document');
     await app.outlines.fill([note]);
     const { html, targets } = await rendered.fetch(note.etag, { context: note.bytes });
-    const allowed = await ownerEmbeds(app.db, note, targets);
-    const catalog = allowed.length > 0 && (await app.catalogOf(vaultId));
-    const files = allowed.map((target) => [target, catalog.resolve(target, note.path)]);
-    const images = new Map(files.filter(([, file]) => file?.kind === 'file' && imageType(file.path)));
+    const catalog = targets.length > 0 && (await app.catalogOf(vaultId));
+    const files = targets.map((target) => [target, catalog.resolve(target, note.path)]);
+    const isOwners = await ownerEmbeds(app.db, note);
+    const isShown = ([target, file]) => file?.kind === 'file' && imageType(file.path) && isOwners(target, file);
+    const images = new Map(files.filter(isShown));
     return { note, html, targets, images };
   };
 

@@ -9,7 +9,7 @@ let lastClosed;
 
 const erase = async (replica) => {
   await replica.wipe();
-  rescue.clear();
+  rescue.clear(replica);
   FileService.clearExports();
 };
 

@@ -8,13 +8,13 @@ import { rescue } from '../services';
 const readAlready = new WeakMap();
 
 /** Reads a note for the editor, with any typing that a closed page left behind. */
-const readStored = async (vault, noteId) => {
-  await rescue.recover(vault, noteId);
-  return vault.readNote(noteId);
+const readStored = async (replica, vaultId, noteId) => {
+  await rescue.recover(replica, vaultId, noteId);
+  return replica.vault(vaultId).readNote(noteId);
 };
 
 const readForEditing = (replica, vaultId, noteId) => {
-  const read = () => readStored(replica.vault(vaultId), noteId);
+  const read = () => readStored(replica, vaultId, noteId);
 
   // A link or a search result can name a note that has not reached this device yet.
   return read().catch((error) =>
@@ -24,7 +24,7 @@ const readForEditing = (replica, vaultId, noteId) => {
 
 /** Reads a note before its screen opens, which then has the text in its first frame. The screen reports a failure. */
 export const readAhead = async (replica, vaultId, noteId) =>
-  readAlready.set(replica, await readStored(replica.vault(vaultId), noteId).catch(() => undefined));
+  readAlready.set(replica, await readStored(replica, vaultId, noteId).catch(() => undefined));
 
 /** The note that the editor starts from, as `useLoad` gives it. */
 export const useNoteToEdit = (vaultId, noteId) => {

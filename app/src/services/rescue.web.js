@@ -1,20 +1,21 @@
 const STILL_OPEN_MS = 2000;
 
-const keyOf = (noteId) => `mdvault/unsaved/${noteId}`;
+const keyOf = ({ scope }, noteId = '') => `mdvault/unsaved/${scope}${noteId}`;
 
 /** A closing page does not wait for IndexedDB, so the last second of typing is left in localStorage, which is instant. */
 export const rescue = {
-  clear: () => Object.keys(localStorage).forEach((key) => key.startsWith(keyOf('')) && localStorage.removeItem(key)),
+  clear: (replica) =>
+    Object.keys(localStorage).forEach((key) => key.startsWith(keyOf(replica)) && localStorage.removeItem(key)),
 
   /** `unsaved` gives `{ id, base, body }` or nothing. Returns the function that stops guarding. */
-  guard: (unsaved) => {
+  guard: (replica, unsaved) => {
     const handleUnload = (event) => {
       const draft = unsaved();
       try {
         if (!draft) return;
-        localStorage.setItem(keyOf(draft.id), JSON.stringify(draft));
+        localStorage.setItem(keyOf(replica, draft.id), JSON.stringify(draft));
         // This runs only if the page stays open after all, and then it saves the note itself.
-        setTimeout(() => localStorage.removeItem(keyOf(draft.id)), STILL_OPEN_MS);
+        setTimeout(() => localStorage.removeItem(keyOf(replica, draft.id)), STILL_OPEN_MS);
       } catch {
         // It does not fit, so the browser asks before it leaves.
         event.preventDefault();
@@ -26,10 +27,10 @@ export const rescue = {
   },
 
   /** Saves what a closed page left of this note. If that page did manage to save it, this changes nothing. */
-  recover: async (vault, noteId) => {
-    const draft = localStorage.getItem(keyOf(noteId));
+  recover: async (replica, vaultId, noteId) => {
+    const draft = localStorage.getItem(keyOf(replica, noteId));
     if (!draft) return;
-    await vault.saveNote(noteId, JSON.parse(draft));
-    localStorage.removeItem(keyOf(noteId));
+    await replica.vault(vaultId).saveNote(noteId, JSON.parse(draft));
+    localStorage.removeItem(keyOf(replica, noteId));
   },
 };

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import { zipSync } from 'fflate';
+
 import { openDevice, reaches } from './support.js';
 import { startServer } from '../../../server/__tests__/harness.js';
 import { backUp, shareNote } from '../../../server/realtime/__tests__/support.js';
@@ -202,4 +204,59 @@ test('a save from an outdated text keeps both versions of a line whose words wer
   await ann.edit(() => 'top\nthe cot\nend');
   await ann.vault.saveNote(id, { base: 'top\nthe cat\nend', body: 'top\nthe cut\nend' });
   assert.equal(await ann.read(), 'top\nthe cut\nthe cot\nend');
+});
+
+test('typing that goes on while the note becomes a shared one is there once', async (t) => {
+  const [owner, guest] = await Promise.all([server.signUp(), server.signUp()]);
+  const note = await owner.addNote(await owner.addVault(), 'Plan.md', 'one');
+  const ann = await openDevice(t, server, owner, note);
+  await owner.ok('POST', `/documents/${note.id}/collaborators`, { email: guest.email, role: 'edit' });
+
+  // An editor saves what is unsaved as soon as it hears that its note has changed.
+  const syncWhileTyping = async (base, body) => {
+    let saving;
+    const save = () => (saving ??= ann.vault.saveNote(note.id, { base, body }));
+    const stop = ann.replica.subscribe(({ type }) => type === 'entries' && save());
+    await ann.replica.sync();
+    stop();
+    await saving;
+  };
+  await syncWhileTyping('one', 'one two');
+  await syncWhileTyping('one two', 'one two three');
+  await ann.replica.sync();
+
+  assert.deepEqual(await bodiesOf(ann), { 'Plan.md': 'one two three' });
+  assert.equal((await ann.join()).text.toString(), 'one two three');
+});
+
+test('a shared note that is deleted and restored offline still holds its unsent edits', async (t) => {
+  const { ann, note, read } = await pairOn(t, 'one');
+  ann.setOffline(true);
+  await ann.edit((text) => `${text} two`);
+  await ann.vault.deleteNote(note.id);
+  await ann.vault.restoreNote(note.id);
+  await ann.edit((text) => `${text} three`);
+  assert.equal((await ann.replica.exportChanges())[0].body, 'one two three');
+
+  ann.setOffline(false);
+  await ann.replica.sync();
+  assert.deepEqual(await bodiesOf(ann), { 'Private/Plan.md': 'one two three' });
+  assert.equal((await read()).body, 'one two three');
+});
+
+test('renaming images with their links shows a guest the owner’s, and not one that the guest named', async (t) => {
+  const { ann, owner, guest, vault, note, read } = await pairOn(t, '![[map.png]]');
+  const images = zipSync({ 'map.png': new Uint8Array(1), 'Papers/Passport.png': new Uint8Array(2) });
+  await owner.ok('POST', `/vaults/${vault.id}/import`, Buffer.from(images), { 'content-type': 'application/zip' });
+  await guest.save(await read(), '![[map.png]] ![[MAP.png]] ![[passport.png]]');
+  await ann.replica.sync();
+
+  for (const [from, to] of Object.entries({ 'map.png': 'route.png', 'Papers/Passport.png': 'id.png' })) {
+    await ann.vault.moveNote(ann.vault.catalog.byPath(from).id, to, { rewriteLinks: true });
+  }
+  await ann.replica.sync();
+
+  const statusOf = async (target) => (await guest.call('GET', `/documents/${note.id}/image?target=${target}`)).status;
+  assert.equal((await read()).body, '![[route.png]] ![[route.png]] ![[id.png]]');
+  assert.deepEqual([await statusOf('route.png'), await statusOf('id.png')], [200, 404]);
 });

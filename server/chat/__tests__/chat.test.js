@@ -69,3 +69,16 @@ test('an empty or overlong question is refused and not counted', async () => {
   }
   assert.equal((await owner.ok('GET', `/vaults/${vault.id}/chat`)).quota.used, 0);
 });
+
+test('deleting a note for good takes its words out of the thread', async () => {
+  const bodies = { 'Garden.md': household.notes['Garden.md'], 'Pet.md': household.notes['Biscuit.md'] };
+  const { owner, vault, notes, ask, remove } = await server.embeddedVaultWith(bodies);
+  assert.match((await ask('what soil acidity did I note?')).content, /Sunday/);
+  const other = await ask('dog vaccination');
+  await remove(notes['Garden.md']);
+  await owner.ok('DELETE', `/vaults/${vault.id}/trash/${notes['Garden.md'].id}`);
+
+  const [, erased, , kept] = (await owner.ok('GET', `/vaults/${vault.id}/chat`)).messages;
+  assert.doesNotMatch(JSON.stringify(erased), /Sunday|Garden/);
+  assert.deepEqual([erased.kind, kept.content], ['erased', other.content]);
+});

@@ -105,3 +105,14 @@ test('many vaults are searched at once with a bounded number of open files', asy
   // SQLite keeps a write-ahead log beside a file only while that is open.
   assert.ok(readdirSync(folder()).filter((name) => name.endsWith('-wal')).length <= 32);
 });
+
+test('deleting a note for good takes its words out of the index file', async () => {
+  const vault = await indexedVault('marmalade');
+  const note = await owner.addNote(vault, 'Two.md', 'zorblax');
+  assert.deepEqual(await titles(vault, 'zorblax'), ['Two']);
+  for (const address of [`/documents/${note.id}`, `/vaults/${vault.id}/trash/${note.id}`]) {
+    await owner.ok('DELETE', address);
+    assert.deepEqual(await titles(vault, 'marmalade'), ['One']);
+  }
+  await whileStopped(() => assert.ok(!readFileSync(fileOf(vault)).includes('zorblax')));
+});

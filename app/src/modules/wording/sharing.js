@@ -12,6 +12,7 @@ export const sharing = {
     sections: { links: 'Links', people: 'People', publish: 'Publish' },
     seeChanges: 'See changes',
     title: (name) => (name ? `Share “${name}”` : 'Share'),
+    unsent: 'Your latest edits have not reached the server, so others would see an older text. Try again after a sync.',
     unsynced: 'Not on your server yet',
     unsyncedCaption: 'This note is only on this device. You can share it once it has synced.',
   },

@@ -68,7 +68,7 @@ export const createSession = ({ deliver, note, onEvent, replica, vaultId }) => {
 
     /** Starts following the device's copy. Returns the function that stops. */
     start: () => {
-      const stops = [replica.subscribe(handleReplica), rescue.guard(autosave.unsaved), live.leave];
+      const stops = [replica.subscribe(handleReplica), rescue.guard(replica, autosave.unsaved), live.leave];
       if (here().text === note.text) live.follow();
       else catchUp();
       return () => stops.forEach((stop) => stop());

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { launch, press, seed, setAirplaneMode, type } from '../../../__tests__/phone';
+import { launch, press, seed, SERVER, setAirplaneMode, type } from '../../../__tests__/phone';
+import { ServerService } from '../../../services';
 
 let mockCalendar;
 
@@ -83,4 +84,31 @@ test('a note made offline can be shared as soon as it has synced', async () => {
 
   await setAirplaneMode(false);
   expect(await screen.findByText('Create link')).toBeOnTheScreen();
+});
+
+test('a note whose last edit the server has not taken is shown to no one new', async () => {
+  const { client, documents, session, vault } = await seed({ 'Soil.md': 'pH 6.5, and a secret' });
+  const { body: base, id } = documents['Soil.md'];
+  const { replica } = await ServerService.open({ ...session, server: SERVER });
+  await replica.sync();
+  await replica.vault(vault.id).saveNote(id, { base, body: 'pH 6.5' });
+  await replica.close();
+  const { fetch } = globalThis;
+  const isUpload = (url, { method }) => method === 'POST' && url.includes('/changes');
+  globalThis.fetch = (...request) =>
+    isUpload(...request) ? Promise.reject(new TypeError('Reset')) : fetch(...request);
+
+  await launch(session);
+  await press(/^Notes/);
+  await press(/^Soil/);
+  await press('Share');
+  await press('Publish', 'radio');
+  await press('Publish');
+  await screen.findByText(/^Your latest edits have not reached the server/);
+  expect((await client.getDocument({ id })).published).toBe(false);
+
+  globalThis.fetch = fetch;
+  await press('Publish');
+  await screen.findByText('Published');
+  expect(await client.getDocument({ id })).toMatchObject({ body: 'pH 6.5', published: true });
 });

@@ -8,7 +8,7 @@ import { Button, Row, Text } from '../../../components';
 import { useApp, useDialogs, useToast } from '../../../contexts';
 import { GLYPHS, WORDS } from '../../../modules';
 
-export const Links = ({ isShown, links, noteId: id, onChange }) => {
+export const Links = ({ isShown, links, noteId: id, onChange, requireSent }) => {
   const { client } = useApp();
   const { confirm } = useDialogs();
   const { toastError } = useToast();
@@ -17,6 +17,7 @@ export const Links = ({ isShown, links, noteId: id, onChange }) => {
   const [adding, setAdding] = useState(links.length === 0);
 
   const handleCreate = async (terms) => {
+    await requireSent();
     await client.createShareLink({ ...terms, id });
     setAdding(false);
     onChange();
@@ -76,4 +77,5 @@ Links.propTypes = {
   links: PropTypes.array.isRequired,
   noteId: PropTypes.string.isRequired,
   onChange: PropTypes.func.isRequired,
+  requireSent: PropTypes.func.isRequired,
 };

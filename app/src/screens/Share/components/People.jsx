@@ -10,7 +10,7 @@ import { style } from '../Share.style';
 
 const ROLE_ICONS = { edit: GLYPHS.edit, view: GLYPHS.show };
 
-export const People = ({ isShown, noteId: id, onChange, people }) => {
+export const People = ({ isShown, noteId: id, onChange, people, requireSent }) => {
   const { client, user } = useApp();
   const { confirm, menu } = useDialogs();
   const { toast, toastError } = useToast();
@@ -30,7 +30,11 @@ export const People = ({ isShown, noteId: id, onChange, people }) => {
 
   const form = useForm({
     initial: { email: '' },
-    onSubmit: ({ email }) => grant(email.trim(), newRole).then(() => form.reset()),
+    onSubmit: async ({ email }) => {
+      await requireSent();
+      await grant(email.trim(), newRole);
+      form.reset();
+    },
     rules: { email: accountFaults.email },
   });
   useDiscardGuard(form.formState.isDirty && isShown);
@@ -101,4 +105,5 @@ People.propTypes = {
   noteId: PropTypes.string.isRequired,
   onChange: PropTypes.func.isRequired,
   people: PropTypes.array.isRequired,
+  requireSent: PropTypes.func.isRequired,
 };

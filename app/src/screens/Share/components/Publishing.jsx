@@ -6,11 +6,16 @@ import { Button, Row, Text } from '../../../components';
 import { useApp, useTask, useToast } from '../../../contexts';
 import { GLYPHS, WORDS } from '../../../modules';
 
-export const Publishing = ({ noteId: id, onChange, publishing: { published, url } }) => {
+export const Publishing = ({ noteId: id, onChange, publishing: { published, url }, requireSent }) => {
   const navigation = useNavigation();
   const { client, user } = useApp();
   const { toastError } = useToast();
-  const set = useTask((wanted) => client.setPublished({ id, published: wanted }).then(onChange, toastError));
+
+  const setPublished = async (wanted) => {
+    if (wanted) await requireSent();
+    await client.setPublished({ id, published: wanted });
+  };
+  const set = useTask((wanted) => setPublished(wanted).then(onChange, toastError));
 
   return (
     <>
@@ -45,4 +50,5 @@ Publishing.propTypes = {
   noteId: PropTypes.string.isRequired,
   onChange: PropTypes.func.isRequired,
   publishing: PropTypes.shape({ published: PropTypes.bool, url: PropTypes.string }).isRequired,
+  requireSent: PropTypes.func.isRequired,
 };

@@ -18,7 +18,7 @@ const OPTIONS = Object.keys(SECTIONS).map((value) => ({ label: WORDS.share.secti
 /** The owner's three ways to share. All stay mounted, so that a half-filled form outlasts a look at another. */
 export const Ways = ({ first = 'people', noteId }) => {
   const navigation = useNavigation();
-  const { data, error, isUnsynced, reload } = useSharing(noteId);
+  const { data, error, isUnsynced, reload, requireSent } = useSharing(noteId);
   const [section, setSection] = useState(first);
 
   if (error && isUnsynced) {
@@ -37,7 +37,7 @@ export const Ways = ({ first = 'people', noteId }) => {
       <Segments label={WORDS.share.section} onChange={setSection} options={OPTIONS} value={section} />
       {Object.entries(SECTIONS).map(([name, Section]) => (
         <View gap key={name} style={name !== section && style.hidden}>
-          <Section {...data} isShown={name === section} noteId={noteId} onChange={reload} />
+          <Section {...data} isShown={name === section} noteId={noteId} onChange={reload} requireSent={requireSent} />
         </View>
       ))}
     </>

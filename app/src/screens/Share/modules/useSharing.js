@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import { useApp, useLoad, useReplica } from '../../../contexts';
+import { WORDS } from '../../../modules';
 
 /** Who a note is shared with and how, as the server has it. It loads again by itself once the note has got there. */
 export const useSharing = (id) => {
@@ -24,5 +25,12 @@ export const useSharing = (id) => {
   const retry = useEffectEvent(() => error && reload());
   useEffect(() => void retry(), [lastSyncAt]);
 
-  return { data, error, isUnsynced, reload };
+  /** New readers get the server's text, which must not hold a passage that has been taken out here. */
+  const requireSent = async () => {
+    const isUnsent = () => replica.queue.some(({ docId, hasText }) => docId === id && hasText);
+    if (isUnsent()) await replica.sync();
+    if (isUnsent()) throw new Error(WORDS.share.unsent);
+  };
+
+  return { data, error, isUnsynced, reload, requireSent };
 };
