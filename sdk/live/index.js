@@ -86,6 +86,13 @@ export const createLive = async (host) => {
       return { id: note.id, body, conflict: false };
     },
 
+    /** Sends a note's unsent edits, and gives its etag if the server then has the very text that this device had. */
+    async etagIfAllSeen(note) {
+      const copy = await copyOf(note);
+      const seen = copy?.text.toString();
+      return copy && (await exchange(note)) === copy && copy.text.toString() === seen ? copy.head.etag : undefined;
+    },
+
     /** Sends unsent edits and fetches others'. A note that is no longer listed is let go once the server confirms it. */
     async sync(listed) {
       const ids = new Set(listed.map(({ id }) => id));

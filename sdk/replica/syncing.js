@@ -1,3 +1,4 @@
+import { renewSharedDeletions } from './deletions.js';
 import { createExchange } from './exchange.js';
 import { liveNoteOf } from './notes.js';
 import { dropDeleted, fetchHeads } from './vaults.js';
@@ -42,6 +43,7 @@ export const createSyncing = (context) => {
     if (heads) board.reached(heads);
     else await store.read(() => {});
     const failures = [];
+    if (context.live) await renewSharedDeletions(context).catch((error) => failures.push(error));
     for (const id of Object.keys(store.root.vaults)) {
       await syncVault(id, heads?.get(id), nudges.get(id)).catch((error) => {
         if (isOffline(error) || error.status === 401) throw error;

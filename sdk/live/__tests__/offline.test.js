@@ -260,3 +260,36 @@ test('renaming images with their links shows a guest the owner’s, and not one 
   assert.equal((await read()).body, '![[route.png]] ![[route.png]] ![[id.png]]');
   assert.deepEqual([await statusOf('route.png'), await statusOf('id.png')], [200, 404]);
 });
+
+for (const isSent of [false, true]) {
+  test(`a shared note that is deleted just after ${isSent ? 'sent' : 'unsent'} typing goes to the trash with it`, async (t) => {
+    const { ann, note } = await pairOn(t, 'one');
+    await ann.edit((text) => `${text} two`);
+    if (isSent) await ann.replica.sync();
+    await ann.vault.deleteNote(note.id);
+    await ann.replica.sync();
+
+    assert.deepEqual([await bodiesOf(ann), ann.replica.queue, await ann.read()], [{}, [], 'one two']);
+  });
+}
+
+test('deleting a shared note spares it if a guest has typed what the owner has not seen', async (t) => {
+  const { ann, bob, note } = await pairOn(t, 'one');
+  await bob.edit((text) => `zero ${text}`);
+  await bob.replica.sync();
+  await ann.edit((text) => `${text} two`);
+  await ann.vault.deleteNote(note.id);
+  await ann.replica.sync();
+
+  assert.deepEqual(await bodiesOf(ann), { 'Private/Plan.md': 'zero one two' });
+});
+
+test('typing in a shared note in the trash brings it back, with what was unsent before', async (t) => {
+  const { ann, note } = await pairOn(t, 'one');
+  await ann.edit((text) => `${text} two`);
+  await ann.vault.deleteNote(note.id);
+  await ann.edit((text) => `zero ${text}`);
+  await ann.replica.sync();
+
+  assert.deepEqual(await bodiesOf(ann), { 'Private/Plan.md': 'zero one two' });
+});
