@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import { VaultError } from '../core/errors.js';
-import { LIMITS } from '../core/limits.js';
+import { LIMITS, MIB } from '../core/limits.js';
 import { checkPath, isClutter, joinPath } from '../core/paths.js';
 
 const BATCH = { bytes: 8 * 1024 * 1024, entries: 2000 };
@@ -24,8 +24,7 @@ export const listSource = (source, skip) => {
     try {
       if (!type.isFile() && !type.isDirectory()) throw unfit('It is a symbolic link or a device.');
       const { size, mtime } = statSync(file);
-      if (type.isFile() && size > LIMITS.fileBytes)
-        throw unfit(`A file may be at most ${LIMITS.fileBytes / 2 ** 20} MiB.`);
+      if (type.isFile() && size > LIMITS.fileBytes) throw unfit(`A file may be at most ${LIMITS.fileBytes / MIB} MiB.`);
       entries.push({ path: checkPath(path), file, updatedAt: mtime, isFolder: type.isDirectory() });
       if (type.isDirectory()) visitAll(file, path);
     } catch (error) {

@@ -3,11 +3,11 @@ import { createInterface } from 'node:readline/promises';
 
 import { remark, usageError } from './output.js';
 import { VaultError } from '../core/errors.js';
-import { LIMITS } from '../core/limits.js';
+import { LIMITS, MIB } from '../core/limits.js';
 import { decodeText } from '../core/text.js';
 
-// UTF-16 takes up to twice the room of the same note in UTF-8.
-const LONGEST_INPUT = 2 * LIMITS.noteBytes + 2;
+const BYTE_ORDER_MARK_BYTES = 2;
+const LONGEST_INPUT = LIMITS.noteFileBytes + BYTE_ORDER_MARK_BYTES;
 
 /** The text of a file, or of standard input when `file` is `-`. */
 export const readText = async (file = '-') => {
@@ -16,7 +16,7 @@ export const readText = async (file = '-') => {
   let size = 0;
   for await (const chunk of file === '-' ? process.stdin : createReadStream(file)) {
     if ((size += chunk.length) > LONGEST_INPUT) {
-      throw new VaultError(413, 'too_large', `A note can hold at most ${LIMITS.noteBytes / 2 ** 20} MiB.`);
+      throw new VaultError(413, 'too_large', `A note can hold at most ${LIMITS.noteBytes / MIB} MiB.`);
     }
     chunks.push(chunk);
   }

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { Argument, Command, CommanderError, InvalidArgumentError } from 'commander';
 
 import { EXIT, report, reportFailure } from './output.js';
-import { PLANS } from '../core/limits.js';
+import { LIMITS, PLANS } from '../core/limits.js';
 
 const { version } = createRequire(import.meta.url)('../package.json');
 
@@ -35,7 +35,7 @@ const addClientCommands = (add) => {
   add('rm <vault> <path>', 'notes', 'move a note to the trash').option('-r, --recursive', 'a folder and all it holds');
   add('search <vault> [query...]', 'questions', 'find notes; the query may come from standard input')
     .option('-s, --semantic', 'by meaning (Pro)')
-    .option('-n, --limit <count>', 'at most this many', upTo(100));
+    .option('-n, --limit <count>', 'at most this many', upTo(LIMITS.searchResults));
   add('ask <vault> [question...]', 'questions', 'answer from the notes; the question may come from standard input');
   add('import <vault> <source>', 'import', 'add a folder, a zip or one file; - is a zip on standard input');
   add('export <vault> [file]', 'export', 'save a vault as a zip; - is standard output').option(

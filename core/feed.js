@@ -18,3 +18,13 @@ export const FEED_BEAT_MS = 25_000;
 
 /** The most changes that one request may replay. */
 export const FEED_BATCH = 1000;
+
+const orNothing = (list) => (list?.length ? list : undefined);
+
+/** What a device keeps of a note's outline. Empty parts are undefined, so that they take no room in JSON. */
+export const briefOutline = ({ title, tags, aliases, links }) => ({
+  title: title ?? undefined,
+  tags: orNothing(tags),
+  aliases: orNothing(aliases),
+  links: orNothing(links),
+});

@@ -1,7 +1,10 @@
-const MIB = 1024 * 1024;
+export const MIB = 1024 * 1024;
+const NOTE_BYTES = 5 * MIB;
 
 export const LIMITS = {
-  noteBytes: 5 * MIB,
+  noteBytes: NOTE_BYTES,
+  // As a file: UTF-16 takes up to twice the room of the same note in UTF-8.
+  noteFileBytes: 2 * NOTE_BYTES,
   // A note's frontmatter, tags and links travel with every listing of it, and are held in memory.
   frontmatterLength: 250_000,
   tagsPerNote: 10_000,
@@ -12,6 +15,7 @@ export const LIMITS = {
   pathBytes: 1024,
   pathLevels: 64,
   queryLength: 1000,
+  searchResults: 100,
   vaultNameLength: 80,
   passwordMinLength: 8,
   passwordMaxLength: 256,

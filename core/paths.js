@@ -24,8 +24,21 @@ export const nameOf = (path) => path.slice(path.lastIndexOf('/') + 1);
 /** `a/b/c.md` gives `c`. */
 export const stemOf = (path) => nameOf(path).replace(EXTENSION, '');
 
+/** `a/b/c.md` gives `a/b/c`. Any other extension stays. */
+export const withoutMd = (path) => path.replace(/\.md$/i, '');
+
 /** The path of `name` in `folder`, where the empty string is the top of the vault. */
 export const joinPath = (folder, name) => (folder ? `${folder}/${name}` : name);
+
+/** Where a path with `.` and `..` leads from `folder`. It never leaves the vault. */
+export const followPath = (folder, relativePath) => {
+  const names = folder ? folder.split('/') : [];
+  for (const name of relativePath.split('/')) {
+    if (name === '..') names.pop();
+    else if (name && name !== '.') names.push(name);
+  }
+  return names.join('/');
+};
 
 /** `a/b/c.md` gives `['a', 'a/b']`. */
 export const ancestorsOf = (path) => {
@@ -79,6 +92,18 @@ export const checkNotePath = (path) => {
     ? `"${nameOf(path)}" is named like a system or temporary file. Choose another name.`
     : 'A note needs a name that ends in ".md".';
   throw new VaultError(400, 'invalid_path', fault);
+};
+
+/**
+ * Returns `path` as it is spelt, if an entry of this kind can have it.
+ * @param {'note' | 'file' | 'folder'} kind
+ * @throws {VaultError} 400, naming the cause
+ */
+export const checkPathFor = (kind, path) => {
+  if (kind === 'note') return checkNotePath(path);
+  checkPath(path);
+  if (kind === 'file' && isNotePath(path)) throw new VaultError(400, 'invalid_path', 'Only a note may end in .md.');
+  return path;
 };
 
 /** Adds to a name before its extension. A path near the length limit is shortened to fit. */

@@ -4,7 +4,7 @@ import '@kayahr/text-encoding/encodings/utf-16le';
 import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
 
 import { VaultError } from './errors.js';
-import { LIMITS } from './limits.js';
+import { LIMITS, MIB } from './limits.js';
 
 const NON_ASCII = /[^\0-\x7f]/;
 // With the `u` flag a pair is one character outside this range, so only a lone half matches.
@@ -12,7 +12,6 @@ const LONE_SURROGATE = /[\ud800-\udfff]/u;
 // UTF-16 without its mark and UTF-32 decode without an error, into letters spaced out by NULs.
 const SPACED_BY_NULS = /^\0{0,3}(?:[^\0]\0{1,3}){3}/;
 const UTF16_BY_MARK = { 0xfffe: 'utf-16le', 0xfeff: 'utf-16be' };
-const MIB = 1024 * 1024;
 
 const notText = (cause) => new VaultError(422, 'unsupported_encoding', `${cause} Save it as UTF-8 and try again.`);
 

@@ -1,12 +1,12 @@
 import { VaultError } from '../core/errors.js';
+import { MIB } from '../core/limits.js';
 
 const DISK_FULL = new Set(['SQLITE_FULL', 'ENOSPC', '53100']);
 const POSTGRES_NUL_IN_TEXT = '22021';
 
 export const notFound = (what) => new VaultError(404, 'not_found', `There is no such ${what}.`);
 
-export const tooLarge = (what, bytes) =>
-  new VaultError(413, 'too_large', `${what} may be at most ${bytes / 1024 / 1024} MiB.`);
+export const tooLarge = (what, bytes) => new VaultError(413, 'too_large', `${what} may be at most ${bytes / MIB} MiB.`);
 
 const asRefusal = (error, request) => {
   if (error instanceof VaultError) return error;

@@ -1,5 +1,5 @@
-import { stemOf } from '../paths.js';
-import { compareText, firstSorted, withoutExtension } from './records.js';
+import { stemOf, withoutMd } from '../paths.js';
+import { compareText, firstSorted } from './records.js';
 import { foldText } from '../search/fold.js';
 
 const RANK = { exact: 0, start: 1, wordStart: 2, inside: 3, words: 4, path: 5, letters: 6, none: 7 };
@@ -25,7 +25,7 @@ const spellingsOf = (record) => {
   if (record.spellings) return record.spellings;
   const { path, title, aliases = [] } = record.entry;
   const names = [...new Set([title ?? '', stemOf(path), ...aliases].map(foldText))];
-  record.spellings = { lines: ['', ...names].join('\n'), names, path: foldText(withoutExtension(path)) };
+  record.spellings = { lines: ['', ...names].join('\n'), names, path: foldText(withoutMd(path)) };
   return record.spellings;
 };
 
@@ -56,7 +56,7 @@ export const createFinder = (notes) => {
   };
 
   return (partOfName, count) => {
-    const text = foldText(withoutExtension(partOfName.trim()));
+    const text = foldText(withoutMd(partOfName.trim()));
     const words = text.split(/\s+/);
     const query = { text, words, letters: [...words.join('')], start: `\n${text}` };
 

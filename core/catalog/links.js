@@ -1,24 +1,15 @@
-import { folderOf, foldName, nameOf } from '../paths.js';
-import { compareText, isNote, toEntry, withoutExtension } from './records.js';
+import { folderOf, foldName, followPath, nameOf, withoutMd } from '../paths.js';
+import { compareText, isNote, toEntry } from './records.js';
 
 const RELATIVE = /^\.\.?\//;
 
 /** What a link has in common with everything that it can resolve to. */
-const lastName = (text) => withoutExtension(nameOf(foldName(text)));
+const lastName = (text) => withoutMd(nameOf(foldName(text)));
 const isShorter = (a, b) => (a.key.length - b.key.length || compareText(a.key, b.key)) < 0;
-
-const walk = (folder, relativePath) => {
-  const names = folder ? folder.split('/') : [];
-  for (const name of relativePath.split('/')) {
-    if (name === '..') names.pop();
-    else if (name && name !== '.') names.push(name);
-  }
-  return names.join('/');
-};
 
 /** Link resolution, backlinks and the graph of a catalog. */
 export const createLinks = ({ byId, defineIndex, memo }, paths) => {
-  const names = defineIndex(({ entry, key }) => (entry.kind === 'folder' ? [] : [withoutExtension(nameOf(key))]));
+  const names = defineIndex(({ entry, key }) => (entry.kind === 'folder' ? [] : [withoutMd(nameOf(key))]));
   const titles = defineIndex(({ entry }) => (entry.kind === 'note' && entry.title ? [foldName(entry.title)] : []));
   const aliases = defineIndex(({ entry }) => entry.aliases?.map(foldName) ?? []);
   const inbound = defineIndex(({ entry }) => entry.links?.map(lastName) ?? []);
@@ -26,8 +17,8 @@ export const createLinks = ({ byId, defineIndex, memo }, paths) => {
   const atPath = (key) => [...paths.get(`${key}.md`), ...paths.get(key)].find(({ entry }) => entry.kind !== 'folder');
 
   const namesakes = (key) => {
-    const ending = `/${withoutExtension(key)}`;
-    const named = [...names.get(lastName(key))].filter((record) => withoutExtension(`/${record.key}`).endsWith(ending));
+    const ending = `/${withoutMd(key)}`;
+    const named = [...names.get(lastName(key))].filter((record) => withoutMd(`/${record.key}`).endsWith(ending));
     return [named, [...titles.get(key)], [...aliases.get(key)]].find(({ length }) => length > 0) ?? [];
   };
 
@@ -43,10 +34,10 @@ export const createLinks = ({ byId, defineIndex, memo }, paths) => {
   const resolveRecord = (target, folder) => {
     const key = foldName(target.trim());
     if (!key) return undefined;
-    const fromTop = walk('', key);
-    if (RELATIVE.test(key)) return atPath(walk(folder, key)) ?? atPath(fromTop) ?? byName(fromTop, folder);
+    const fromTop = followPath('', key);
+    if (RELATIVE.test(key)) return atPath(followPath(folder, key)) ?? atPath(fromTop) ?? byName(fromTop, folder);
     if (key.startsWith('/')) return atPath(fromTop);
-    return atPath(key) ?? (key.includes('/') ? atPath(walk(folder, key)) : undefined) ?? byName(key, folder);
+    return atPath(key) ?? (key.includes('/') ? atPath(followPath(folder, key)) : undefined) ?? byName(key, folder);
   };
 
   const resolve = (target, fromPath = '') => resolveRecord(target, foldName(folderOf(fromPath)))?.entry;
@@ -81,7 +72,7 @@ export const createLinks = ({ byId, defineIndex, memo }, paths) => {
     linkTextFor: (id, fromPath = '') => {
       const entry = byId.get(id)?.entry;
       if (!entry) return undefined;
-      const targets = [withoutExtension(nameOf(entry.path)), withoutExtension(entry.path), entry.title];
+      const targets = [withoutMd(nameOf(entry.path)), withoutMd(entry.path), entry.title];
       // A link cannot spell `#` or `|`, so a note with one in its name is reached by its title, if at all.
       return (
         targets.find((target) => target && !/[#|]/.test(target) && resolve(target, fromPath) === entry) ?? entry.path

@@ -64,8 +64,6 @@ export const isNote = ({ entry }) => entry.kind === 'note';
 
 export const toEntry = ({ entry }) => entry;
 
-export const withoutExtension = (text) => text.replace(/\.md$/i, '');
-
 /** Orders by text in code units, which every JavaScript engine does alike and quickly. */
 export const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 

@@ -1,4 +1,4 @@
-import { ancestorsOf, foldName, isClutter, nameOf } from '../paths.js';
+import { ancestorsOf, foldName, isClutter, nameOf, withoutMd } from '../paths.js';
 import { compareText, isNote, toEntry } from './records.js';
 
 const NUMBER_WIDTH = 16;
@@ -7,8 +7,7 @@ const NUMBER_WIDTH = 16;
 const sortByName = (records) =>
   records
     .map((record) => [
-      nameOf(record.key)
-        .replace(/\.md$/, '')
+      withoutMd(nameOf(record.key))
         .normalize('NFD')
         .replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0')),
       record,

@@ -1,6 +1,6 @@
 export { foldText } from './fold.js';
 export { hasPhrases } from './matches.js';
-export { parseQuery, passesFilters } from './query.js';
+export { hasFilters, parseQuery, passesFilters } from './query.js';
 export { rankNotes } from './rank.js';
 export { searchNotes } from './results.js';
 export { highlightsIn, snippetOf } from './snippet.js';

@@ -108,6 +108,9 @@ export const parseQuery = (input, { typing = true } = {}) => {
   };
 };
 
+/** Whether the query has a `tag:` or `path:` filter. */
+export const hasFilters = ({ tags, paths }) => tags.length + paths.length > 0;
+
 /** Whether a note passes the query's `tag:` and `path:` filters. A tag includes those nested under it. */
 export const passesFilters = (query, { path, tags = [] }) =>
   query.tags.every((wanted) => tags.some((tag) => tag === wanted || tag.startsWith(`${wanted}/`))) &&

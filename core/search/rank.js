@@ -1,4 +1,4 @@
-import { passesFilters } from './query.js';
+import { hasFilters, passesFilters } from './query.js';
 
 /**
  * What ranking needs from an index, on the server or on a device.
@@ -109,7 +109,7 @@ export const rankNotes = async (query, index) => {
     }
   }
 
-  if (query.tags.length + query.paths.length > 0) {
+  if (hasFilters(query)) {
     const candidates = query.clauses.length > 0 ? slots : [...notes.keys()];
     slots = candidates.filter((slot) => notes[slot] && passesFilters(query, notes[slot]));
   }

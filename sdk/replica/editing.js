@@ -2,25 +2,15 @@ import { enqueue, textsOf } from './outbox.js';
 import { newHead, setHead } from './store.js';
 import { SHARED } from './view.js';
 import { VaultError } from '../../core/errors.js';
+import { briefOutline } from '../../core/feed.js';
 import { outlineNote } from '../../core/markdown/outline.js';
-import { ancestorsOf, checkNotePath, checkPath, folderOf, isNotePath, joinPath, nameOf } from '../../core/paths.js';
+import { ancestorsOf, checkPathFor, folderOf, joinPath, nameOf } from '../../core/paths.js';
 import { byteLength, checkNoteText } from '../../core/text.js';
-
-const orNothing = (list) => (list.length > 0 ? list : undefined);
 
 export const notFound = (what) => new VaultError(404, 'not_found', `There is no such ${what} on this device.`);
 
 /** What a queued change says of a text, apart from its token. */
-export const describeText = (body) => {
-  const { title, tags, aliases, links } = outlineNote(body);
-  const outline = {
-    title: title ?? undefined,
-    tags: orNothing(tags),
-    aliases: orNothing(aliases),
-    links: orNothing(links),
-  };
-  return { size: byteLength(body), outline };
-};
+export const describeText = (body) => ({ size: byteLength(body), outline: briefOutline(outlineNote(body)) });
 
 /** A text typed here has a token that names its vault and note, so it can be found even if the queue is lost. */
 export const draftToken = (vaultId, docId, token) => `${vaultId}_${docId}_${token}`;
@@ -51,8 +41,7 @@ export const releaseTexts = ({ store }, next, view, tokens = []) => {
 
 /** Checks that an entry may go to `path`, and gives the path with its folders as the vault spells them. */
 export const placeAt = (view, kind, path, ownId) => {
-  (kind === 'note' ? checkNotePath : checkPath)(path);
-  if (kind === 'file' && isNotePath(path)) throw new VaultError(400, 'invalid_path', 'Only a note may end in .md.');
+  checkPathFor(kind, path);
   const { catalog } = view;
   const blocker = ancestorsOf(path)
     .map(catalog.byPath)

@@ -3,6 +3,7 @@ import { textsOf } from './outbox.js';
 import { newHead, setHead } from './store.js';
 import { SHARED } from './view.js';
 import { seqOf } from '../../core/feed.js';
+import { withoutMd } from '../../core/paths.js';
 
 const DRAFT = /^([\w-]+?)_([\da-f-]{36})_/;
 const UNREADABLE_QUEUE = {
@@ -88,7 +89,7 @@ export const salvage = async (context) => {
       const [, vaultId, noteId] = token.match(DRAFT);
       // The heads will give the vault its name again.
       if (vaultId !== SHARED && !next.root.vaults[vaultId]) setHead(next, vaultId, newHead({ id: vaultId, name: '' }));
-      const name = context.viewOf(vaultId).get(noteId)?.path.replace(/\.md$/i, '') ?? 'Note';
+      const name = withoutMd(context.viewOf(vaultId).get(noteId)?.path ?? 'Note');
       const docId = newId();
       const path = `${name} (recovered ${changes.length + 1}).md`;
       const payload = { kind: 'note', path, isCopy: true, ...describeText(body), text: token };

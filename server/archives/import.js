@@ -19,8 +19,7 @@ const describe = (item) => {
 const contentOf = async ({ kind, path, size, read }) => {
   checkPath(path);
   if (kind === 'folder') return undefined;
-  // UTF-16 takes up to twice the room of the same note in UTF-8.
-  if (kind === 'note' && size > 2 * LIMITS.noteBytes) throw tooLarge('A note', LIMITS.noteBytes);
+  if (kind === 'note' && size > LIMITS.noteFileBytes) throw tooLarge('A note', LIMITS.noteBytes);
   if (size > LIMITS.fileBytes) throw tooLarge('A file', LIMITS.fileBytes);
   return (kind === 'note' ? noteContent : fileContent)(await read());
 };

@@ -1,13 +1,13 @@
 import { VaultError } from '../../core/errors.js';
 import {
-  checkNotePath,
   checkPath,
-  foldName,
+  checkPathFor,
   folderOf,
+  foldName,
   isInside,
-  isNotePath,
   joinPath,
   nameOf,
+  numberedPath,
 } from '../../core/paths.js';
 
 const taken = ({ kind, path }) => new VaultError(409, 'path_taken', `There is already a ${kind} at "${path}".`);
@@ -32,8 +32,7 @@ export const createPlacement = (tree, addFolder) => {
      * `claim()`, which adds the missing folders and gives the path as it is to be stored.
      */
     async check(kind, path, [entry, ...contents] = []) {
-      (kind === 'note' ? checkNotePath : checkPath)(path);
-      if (kind === 'file' && isNotePath(path)) throw invalid('Only a note may end in .md.');
+      checkPathFor(kind, path);
       if (entry && isInside(foldName(path), entry.pathKey)) throw invalid('A folder cannot move into itself.');
       for (const each of contents) checkPath(path + each.path.slice(entry.path.length));
       const occupant = await tree.byPath(path);
@@ -47,9 +46,9 @@ export const createPlacement = (tree, addFolder) => {
       };
     },
 
-    /** The first of `pathAt(1)`, `pathAt(2)`, … that is free. */
-    async freePath(pathAt) {
-      for (let n = 1; ; n += 1) if (!(await tree.byPath(pathAt(n)))) return pathAt(n);
+    /** The first of `variant(path, 1)`, `variant(path, 2)`, … that is free. */
+    async freePath(path, variant = numberedPath) {
+      for (let n = 1; ; n += 1) if (!(await tree.byPath(variant(path, n)))) return variant(path, n);
     },
   };
 };

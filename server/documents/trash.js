@@ -2,7 +2,6 @@ import { setImmediate as breathe } from 'node:timers/promises';
 
 import { entriesOf, isInTrash } from './queries.js';
 import { LIMITS } from '../../core/limits.js';
-import { numberedPath } from '../../core/paths.js';
 import { notFound } from '../errors.js';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -17,7 +16,7 @@ export const listTrash = (db, vaultId) => inTrash(entriesOf(db, vaultId)).orderB
 export const restoreFromTrash = async (draft, id) => {
   const entry = await draft.byId(id);
   if (!entry) throw notFound('item in the trash');
-  return entry.deletedAt ? draft.revive(entry, await draft.freePath((n) => numberedPath(entry.path, n))) : entry;
+  return entry.deletedAt ? draft.revive(entry, await draft.freePath(entry.path)) : entry;
 };
 
 /** Erases those of these entries that are in the trash, and were put there before `until` if that is given. */

@@ -2,10 +2,9 @@ import * as Y from 'yjs';
 
 import { applyRows } from './log.js';
 import { VaultError } from '../../core/errors.js';
-import { LIMITS } from '../../core/limits.js';
+import { LIMITS, MIB } from '../../core/limits.js';
 import { captureUpdate, LIVE, liveText } from '../../core/live.js';
 
-const MIB = 1024 * 1024;
 // Yjs takes more than linear time over the edits of one update, and everyone on the server waits for it.
 export const MAX_EDITS = 20_000;
 

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { titleOf } from '../../core/markdown/outline.js';
-import { parseQuery, passesFilters, rankNotes, searchNotes } from '../../core/search/index.js';
+import { hasFilters, parseQuery, passesFilters, rankNotes, searchNotes } from '../../core/search/index.js';
 import { readBytes } from '../documents/queries.js';
 
 // Behind a very large import, a query answers from what is indexed so far.
@@ -64,9 +64,9 @@ export const createKeywords = (app, files, indexer) => {
     rank: (vaultId, query, limit) =>
       withIndex(vaultId, async (index) => {
         const { weights, take } = await rankNotes(query, index);
-        const isFiltered = query.tags.length + query.paths.length > 0;
         const allowed =
-          isFiltered && new Set(index.notes.filter((note) => note && passesFilters(query, note)).map(({ id }) => id));
+          hasFilters(query) &&
+          new Set(index.notes.filter((note) => note && passesFilters(query, note)).map(({ id }) => id));
         const hits = take(limit).map(({ id, score }) => ({ docId: id, score }));
         return { hits, weights, allows: (docId) => !allowed || allowed.has(docId) };
       }),

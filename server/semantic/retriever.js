@@ -1,7 +1,7 @@
 import { embedRange, readBody, readNotes, readPassages, readRange } from './passages.js';
 import { createScorer, CUT_OFF, inContext, meaningOf } from './scoring.js';
 import { dot, restore } from './vectors.js';
-import { hasPhrases, snippetOf } from '../../core/search/index.js';
+import { hasFilters, hasPhrases, snippetOf } from '../../core/search/index.js';
 
 /** How many notes meaning and keywords each put forward, at least. */
 const CANDIDATES = 30;
@@ -63,8 +63,7 @@ export const createRetriever = (app, embedder, indexes) => {
     ]);
     const bm25 = new Map(hits.map(({ docId, score }) => [docId, score]));
 
-    const isFiltered = query.tags.length + query.paths.length > 0;
-    const nearest = index.nearest(vector, wanted, isFiltered ? allows : undefined);
+    const nearest = index.nearest(vector, wanted, hasFilters(query) ? allows : undefined);
     const scorer = createScorer(query, {
       weights,
       fluency,

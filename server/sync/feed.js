@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import { cursorOf } from './cursors.js';
-import { FEED_BATCH, seqOf } from '../../core/feed.js';
+import { briefOutline, FEED_BATCH, seqOf } from '../../core/feed.js';
 import { inBatches } from '../database/chunks.js';
 import { prepared } from '../database/prepared.js';
 import { documentOf, summaryOf } from '../documents/present.js';
@@ -93,11 +93,8 @@ export const asJson = ({ entries, cursor, more }) => ({
   more,
 });
 
-const orNothing = (list) => (list?.length ? list : undefined);
-
 const rowOf = (entry) => {
   const { id, kind, path, size, updatedAt, textSeq, bytes } = entry;
-  const outline = bytes ? JSON.parse(entry.outline) : {};
   return {
     id,
     kind,
@@ -111,14 +108,7 @@ const rowOf = (entry) => {
     published: entry.published ? true : undefined,
     crdtEpoch: entry.crdtEpoch ?? undefined,
     // Its presence says that the note's text follows.
-    outline: bytes
-      ? {
-          title: outline.title ?? undefined,
-          tags: orNothing(outline.tags),
-          aliases: orNothing(outline.aliases),
-          links: orNothing(outline.links),
-        }
-      : undefined,
+    outline: bytes ? briefOutline(JSON.parse(entry.outline)) : undefined,
   };
 };
 

@@ -1,4 +1,4 @@
-import { conflictPath, folderOf, isInside, joinPath, nameOf, numberedPath } from '../../core/paths.js';
+import { conflictPath, folderOf, isInside, joinPath, nameOf } from '../../core/paths.js';
 import { isInTrash } from '../documents/queries.js';
 
 /*
@@ -12,14 +12,12 @@ const skipped = (docId) => ({ outcome: 'skipped', docId });
 const isLive = (entry) => Boolean(entry) && !entry.deletedAt;
 const isErased = (entry) => !entry || (entry.deletedAt && !entry.etag);
 
-const besideOthers = (draft, path) => draft.freePath((n) => numberedPath(path, n));
-
 /** A copy takes the id of its change. After a restore from backup, another device may have brought it back already. */
 const keepAsCopy = async (draft, original, id, content) => {
   const conflict = (copy) => ({ ...applied(copy.id, content), outcome: 'conflict', originalId: original.id });
   const earlier = await draft.byId(id);
   if (isLive(earlier) && earlier.etag === content.etag) return conflict(earlier);
-  const path = await draft.freePath((n) => conflictPath(original.path, n));
+  const path = await draft.freePath(original.path, conflictPath);
   return conflict(await draft.create({ id: earlier ? undefined : id, path, content, beyondLimit: true }));
 };
 
@@ -32,7 +30,7 @@ const addNote = async (draft, { id, docId, path, content, updatedAt }, beyondLim
   const isDated = updatedAt && Date.parse(updatedAt) < Date.parse(draft.now);
   const note = await draft.create({
     id: freeId,
-    path: occupant ? await besideOthers(draft, path) : path,
+    path: occupant ? await draft.freePath(path) : path,
     content,
     beyondLimit,
     updatedAt: isDated ? new Date(updatedAt).toISOString() : draft.now,
@@ -42,7 +40,7 @@ const addNote = async (draft, { id, docId, path, content, updatedAt }, beyondLim
 
 const relocate = async (draft, entry, path) => {
   const occupant = await draft.byPath(path);
-  await draft.move(entry, occupant && occupant !== entry ? await besideOthers(draft, path) : path);
+  await draft.move(entry, occupant && occupant !== entry ? await draft.freePath(path) : path);
 };
 
 /** `since` replaces the etag when a device brings back what the server lost: it has seen everything up to there. */
@@ -57,7 +55,7 @@ const update = async (draft, change) => {
   const keepsItsPlace = !recovering || entry.seq > since;
   if (entry.deletedAt) {
     if (recovering && keepsItsPlace && !isEdit) return applied(docId, content);
-    await draft.revive(entry, await besideOthers(draft, path));
+    await draft.revive(entry, await draft.freePath(path));
   } else {
     if (isEdit && !isCurrent) return keepAsCopy(draft, entry, id, content);
     if (!keepsItsPlace) await relocate(draft, entry, path);

@@ -1,6 +1,7 @@
+import { isSafeUrl } from 'markdown-vault/core/addresses.js';
+
 import { WORDS } from './wording';
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const HAS_SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 const APP_PAGE = /\/app(\/.*)?$|\/+$/;
 
@@ -16,9 +17,7 @@ const parse = (text) => {
 export const serverAddressOf = (typed) => {
   const url = /\s/.test(typed.trim()) ? undefined : parse(typed.trim());
   if (!url?.hostname || url.username) throw new Error(WORDS.signIn.addressInvalid);
-  if (url.protocol !== 'https:' && !(url.protocol === 'http:' && LOOPBACK.test(url.hostname))) {
-    throw new Error(WORDS.signIn.addressInsecure);
-  }
+  if (!isSafeUrl(url.href)) throw new Error(WORDS.signIn.addressInsecure);
 
   return url.origin + url.pathname.replace(APP_PAGE, '');
 };

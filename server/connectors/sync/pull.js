@@ -10,8 +10,6 @@ const BATCH_FILES = 100;
 
 const notePathOf = (remotePath) => remotePath.replace(/\.txt$/i, '.md');
 
-const freePathFor = (draft, path) => draft.freePath((n) => numberedPath(path, n));
-
 /** The pairs whose file has left the drive. A listing can be partial, so the drive is asked about each one. */
 const findGone = async (run, files) => {
   const listedKeys = new Set([...files.keys()].map(foldName));
@@ -88,10 +86,10 @@ const takeFile = async (run, draft, file, pair) => {
   }
   let { path } = pair;
   if (note.deletedAt && edited) {
-    ({ path } = await draft.revive(note, await freePathFor(draft, notePathOf(remotePath))));
+    ({ path } = await draft.revive(note, await draft.freePath(notePathOf(remotePath))));
   } else if (!note.deletedAt && remotePath !== pair.remotePath && note.path === pair.path) {
     const wanted = notePathOf(remotePath);
-    ({ path } = await draft.move(note, foldName(wanted) === note.pathKey ? wanted : await freePathFor(draft, wanted)));
+    ({ path } = await draft.move(note, foldName(wanted) === note.pathKey ? wanted : await draft.freePath(wanted)));
   }
   if (edited) await takeChange(draft, note, pair.etag, file);
   return run.pair({ ...agreed, entryId: note.id, path });

@@ -1,3 +1,4 @@
+import { ACCOUNT_LIMITS } from '../../../core/account.js';
 import { documentAccess } from '../../access.js';
 import { array, binary, noContent, object, params, string } from '../../schemas.js';
 import { invite, listCollaborators, removeCollaborator } from '../collaborators.js';
@@ -18,7 +19,7 @@ export const collaboratorRoutes = (app) => {
       operationId: 'inviteCollaborator',
       summary: 'Share a document with an account, or change the role that it has.',
       params: params('id'),
-      body: object({ email: { type: 'string', maxLength: 254 }, role }),
+      body: object({ email: { type: 'string', maxLength: ACCOUNT_LIMITS.email }, role }),
       response: { 201: Collaborator },
     },
     async handler({ actor, access: { vaultId }, params: { id: docId }, body }, reply) {

@@ -1,4 +1,4 @@
-import { folderOf, isNotePath, joinPath } from 'markdown-vault/core';
+import { folderOf, followPath, isNotePath } from 'markdown-vault/core';
 
 const ATTACHMENT = /\.(?:avif|base|bmp|canvas|gif|jpe?g|m4a|mov|mp3|mp4|pdf|png|svg|wav|webm|webp|zip)$/i;
 
@@ -10,12 +10,6 @@ export const newNotePath = (target, fromPath) => {
   if (ATTACHMENT.test(target)) return undefined;
 
   const isFromHere = /^\.{1,2}\//.test(target) || !target.includes('/');
-  const path = target
-    .split('/')
-    .filter((name) => name && name !== '.')
-    .reduce(
-      (folder, name) => (name === '..' ? folderOf(folder) : joinPath(folder, name)),
-      isFromHere ? folderOf(fromPath) : '',
-    );
+  const path = followPath(isFromHere ? folderOf(fromPath) : '', target);
   return isNotePath(path) ? path : `${path}.md`;
 };

@@ -8,14 +8,12 @@ import { FileService } from '../../../services';
 const ZIP = /\.zip$/i;
 const TEXT = /\.(md|markdown|txt)$/i;
 const NOTES_PER_WRITE = 50;
-// UTF-16 takes up to twice the room of the same note in UTF-8.
-const LARGEST_TEXT_FILE = 2 * LIMITS.noteBytes;
 
 export const isZip = ({ name }) => ZIP.test(name);
 
 const readText = async (file) => {
   if (!TEXT.test(file.name)) throw new Error(WORDS.importing.notNote);
-  if (file.size > LARGEST_TEXT_FILE) throw new Error(WORDS.importing.noteTooLarge);
+  if (file.size > LIMITS.noteFileBytes) throw new Error(WORDS.importing.noteTooLarge);
 
   return {
     body: decodeText(await file.read()),

@@ -1,3 +1,4 @@
+import { LIMITS } from 'markdown-vault/core/limits.js';
 import PropTypes from 'prop-types';
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
@@ -5,7 +6,6 @@ import { Keyboard } from 'react-native';
 import { Result } from './Result';
 import { List, Text } from '../../../components';
 import { WORDS } from '../../../modules';
-import { MOST_RESULTS } from '../Search.constants';
 import { style } from '../Search.style';
 
 const SCREENFUL = 7;
@@ -23,7 +23,7 @@ export const Results = ({ answer, busy, mode, notice, onMore, onOpen }) => {
       initialNumToRender={SCREENFUL}
       keyExtractor={({ docId }) => docId}
       ListFooterComponent={
-        results.length === MOST_RESULTS ? (
+        results.length === LIMITS.searchResults ? (
           <Text center color="muted" size="caption" style={style.end}>
             {WORDS.search.narrow}
           </Text>

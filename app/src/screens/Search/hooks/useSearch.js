@@ -1,10 +1,12 @@
+import { LIMITS } from 'markdown-vault/core/limits.js';
 import { useState } from 'react';
 
 import { useKeywords } from './useKeywords';
 import { useMeaning } from './useMeaning';
 import { useApp, useReplica, useVaultSummary } from '../../../contexts';
 import { indexingOf, problemOf } from '../modules/news';
-import { MOST_RESULTS, PAGE } from '../Search.constants';
+
+const PAGE = 20;
 
 /**
  * Answers what is typed: by keywords at every letter, or by meaning at every pause. When the server cannot answer,
@@ -42,7 +44,11 @@ export const useSearch = ({ mode, onRefused, settled, typed, vaultId }) => {
     unindexed: server?.status?.semanticFailed ?? [],
 
     more() {
-      if (answer.results.length === answer.limit && answer.limit < MOST_RESULTS && answer.query.trim() === typed.trim())
+      if (
+        answer.results.length === answer.limit &&
+        answer.limit < LIMITS.searchResults &&
+        answer.query.trim() === typed.trim()
+      )
         setExtended({ limit: answer.limit + PAGE, text: typed });
     },
     retry() {

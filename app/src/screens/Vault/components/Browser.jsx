@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from '@satoshi-ltd/nano-design';
+import { withoutMd } from 'markdown-vault/core/paths.js';
 import PropTypes from 'prop-types';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
@@ -39,8 +40,7 @@ export const Browser = ({ downloading, tag: wantedTag, vaultId }) => {
     };
 
     return {
-      create: (name) =>
-        actions.createNote({ path: `${name.replace(/\.md$/i, '')}.md` }).then((note) => note && setTyped('')),
+      create: (name) => actions.createNote({ path: `${withoutMd(name)}.md` }).then((note) => note && setTyped('')),
       menu,
       newFolder: () => actions.createFolder(),
       open: (entry) => openers[entry.kind](entry),
