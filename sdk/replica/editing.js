@@ -13,7 +13,7 @@ export const notFound = (what) => new VaultError(404, 'not_found', `There is no 
 export const describeText = (body) => ({ size: byteLength(body), outline: briefOutline(outlineNote(body)) });
 
 /** A text typed here has a token that names its vault and note, so it can be found even if the queue is lost. */
-export const draftToken = (vaultId, docId, token) => `${vaultId}_${docId}_${token}`;
+const draftToken = (vaultId, docId, token) => `${vaultId}_${docId}_${token}`;
 
 /** The texts behind some tokens. A missing one is reported, and fetched again by the next sync. */
 export const readTexts = async ({ store }, view, tokens) => {

@@ -1,9 +1,9 @@
 import { hash, randomInt } from 'node:crypto';
 
+import { networkOf } from './network.js';
 import { insertUser } from './users.js';
 import { isLoopback } from '../../core/addresses.js';
 import { VaultError } from '../../core/errors.js';
-import { networkOf } from '../hosting/addresses.js';
 
 const HOUR_MS = 60 * 60_000;
 const SIGN_UPS_PER_HOUR = 20;

@@ -1,9 +1,9 @@
 import * as argon2 from '@node-rs/argon2';
 
+import { networkOf } from './network.js';
 import { changeUser, emailKey, userByEmail } from './users.js';
 import { checkAccountFields } from '../../core/account.js';
 import { VaultError } from '../../core/errors.js';
-import { networkOf } from '../hosting/addresses.js';
 
 const GUESS_WINDOW_MS = 15 * 60_000;
 const RECENT_SIGN_IN_MS = 10 * 60_000;

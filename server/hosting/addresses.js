@@ -2,8 +2,6 @@ import { isIP } from 'node:net';
 
 import ipaddr from 'ipaddr.js';
 
-const IPV6_NETWORK_PARTS = 4;
-
 export const LOOPBACK = ['127.0.0.0/8', '::1/128'];
 
 /** Whether `text` is an IP address or a range such as 10.0.0.0/8. */
@@ -19,11 +17,4 @@ export const withinRanges = (ranges) => {
     const address = ipaddr.process(text);
     return parsed.some((range) => range[0].kind() === address.kind() && address.match(range));
   };
-};
-
-/** What limits count a client by. One IPv6 customer has a whole /64 of addresses. */
-export const networkOf = (text) => {
-  if (!isIP(text)) return text;
-  const address = ipaddr.process(text);
-  return address.kind() === 'ipv4' ? address.toString() : address.parts.slice(0, IPV6_NETWORK_PARTS).join(':');
 };

@@ -8,8 +8,8 @@ import { requireData } from './operator.js';
 import { VaultError } from '../../core/errors.js';
 import { SQLITE_FILE } from '../database/open.js';
 import { SECRET_KEY_FILE } from '../outbound/secrets.js';
+import { INDEX_FOLDER } from '../search/files.js';
 
-const INDEX_FOLDER = 'search';
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 
 const requireSqlite = ({ databaseUrl }, advice) => {

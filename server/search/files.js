@@ -5,6 +5,8 @@ import { LRUCache } from 'lru-cache';
 
 import { openIndexFile, removeIndexFile } from './file.js';
 
+/** Where the indexes are, in the data folder. */
+export const INDEX_FOLDER = 'search';
 const MAX_OPEN_FILES = 32;
 const MAX_HELD_NOTES = 200_000;
 const IDLE_MS = 10 * 60_000;

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import plugin from 'fastify-plugin';
 
-import { createIndexFiles } from './files.js';
+import { createIndexFiles, INDEX_FOLDER } from './files.js';
 import { createIndexer } from './indexer.js';
 import { createKeywords } from './keywords.js';
 
@@ -15,7 +15,7 @@ const SWEEP_MS = 60 * 60_000;
 /** Each server process indexes for itself, so this follows notices and not the job table, which only one would run. */
 export default plugin(
   async (app) => {
-    const files = createIndexFiles(join(app.settings.dataFolder, 'search'));
+    const files = createIndexFiles(join(app.settings.dataFolder, INDEX_FOLDER));
     const indexer = createIndexer(app, files);
     const keywords = createKeywords(app, files, indexer);
     app.decorate('keywords', keywords);

@@ -59,7 +59,7 @@ export const createBacklog = (app, modelId) => {
     await queue(trx, vault.ownerId, atOnce ? 0 : app.settings.embedDelayMs);
   });
 
-  // A plan can also change with no notice, by the operator's command.
+  // The notice of a new plan can be lost.
   const sweep = () => startAll(wantedVaults(db));
   app.jobs.every('start-embedding', SWEEP_MS, sweep);
   app.addHook('onReady', sweep);

@@ -1,9 +1,9 @@
 const LARGEST_BYTE = 127;
 
-/** The dot product of `a` with the vector of its width that starts at `offset` in `b`. */
-export const dot = (a, b, offset = 0) => {
+/** The dot product of two vectors of one width. */
+export const dot = (a, b) => {
   let sum = 0;
-  for (let i = 0; i < a.length; i += 1) sum += a[i] * b[offset + i];
+  for (let i = 0; i < a.length; i += 1) sum += a[i] * b[i];
   return sum;
 };
 

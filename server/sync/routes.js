@@ -60,7 +60,7 @@ export default async (app) => {
 
   /** Devices ask for `FEED_TYPE`, which leaves out the texts that they hold. Anyone else gets whole documents. */
   const sendPage = async ({ headers, vault }, reply, { cursor: after, have, limit, own, results }) => {
-    reply.headers({ 'cache-control': 'no-store', vary: 'accept' });
+    reply.header('vary', 'accept');
     if (headers.accept !== FEED_TYPE)
       return { ...asJson(await readPage(app, vault.id, { cursor: after, limit })), results };
     const found = await readPage(app, vault.id, { cursor: after, have, limit, own, isDevice: true });
@@ -75,7 +75,7 @@ export default async (app) => {
       summary: 'The newest cursor of every vault, the deleted vaults, and the documents that others share.',
       response: { 200: Heads },
     },
-    handler: ({ user }, reply) => reply.header('cache-control', 'no-store') && app.sync.headsOf(user),
+    handler: ({ user }) => app.sync.headsOf(user),
   });
 
   app.get('/sync/nudges', { websocket: true, config: { access: 'account' }, schema: { hide: true } }, app.sync.listen);

@@ -17,7 +17,7 @@ export const httpDate = (time) => new Date(time).toUTCString();
 /** A time in milliseconds from a client as the database holds it, or undefined if it is no usable time. */
 export const clientTime = (ms) => (ms >= 0 && ms <= LAST_FOUR_DIGIT_YEAR ? new Date(ms).toISOString() : undefined);
 
-export const typeOf = ({ kind, path }) =>
+const typeOf = ({ kind, path }) =>
   kind === 'note' ? 'text/markdown; charset=utf-8' : lookup(path) || 'application/octet-stream';
 
 /** The key of a property's name. */

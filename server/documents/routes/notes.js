@@ -18,7 +18,7 @@ const takesNote = (access) => ({
 });
 
 /** Answers with a note that has just been read or written. */
-export const sendDocument = async ({ server, access }, reply, note) => {
+const sendDocument = async ({ server, access }, reply, note) => {
   await server.outlines.fill([note]);
   return reply.header('etag', `"${note.etag}"`).send(documentOf(note, note.bytes, access?.role));
 };

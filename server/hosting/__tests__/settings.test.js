@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { networkOf } from '../../accounts/network.js';
 import { readSettings } from '../../settings.js';
-import { networkOf } from '../addresses.js';
 import { transportRule } from '../transport.js';
 
 // Nothing here listens or connects: the rules are pure functions.
