@@ -8,6 +8,7 @@ export * from './Chip';
 export * from './Comparison';
 export * from './CopyRow';
 export * from './Credentials';
+export * from './Fault';
 export * from './Field';
 export * from './Form';
 export * from './Header';

@@ -9,7 +9,7 @@ import { WORDS } from '../modules';
 import { HostService } from '../services';
 import { applyTheme, token } from '../theme';
 
-export const AppContext = createContext();
+const AppContext = createContext();
 
 const useTheme = (choice) => {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -13,6 +13,7 @@ export * from './useNoteActions';
 export * from './useNoteToEdit';
 export * from './useRemembered';
 export * from './useServerVaults';
+export * from './useSlow';
 export * from './useSyncNews';
 export * from './useTask';
 export * from './useVaultChoice';

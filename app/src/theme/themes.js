@@ -3,7 +3,7 @@ import StyleSheet from 'react-native-extended-stylesheet';
 import { dark } from './dark.theme';
 import { light } from './light.theme';
 
-export const THEMES = { dark, light };
+const THEMES = { dark, light };
 
 /** Recomputes every style sheet for `'light'` or `'dark'`. */
 export const applyTheme = (name) => StyleSheet.build(THEMES[name]);

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { style } from './Field.style';
-import { token } from '../../theme';
+import { MAX_FONT_SCALE, token } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
@@ -46,7 +46,7 @@ export const Field = ({
           aria-invalid={Boolean(error)}
           aria-label={label}
           keyboardAppearance={token('$theme')}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={token('$colorContentLight')}
           {...others}
           onBlur={handleBlur}

@@ -2,17 +2,13 @@ import PropTypes from 'prop-types';
 import { useFormState } from 'react-hook-form';
 
 import { Button } from '../Button';
-import { Text } from '../Text';
+import { Fault } from '../Fault';
 
 /** What is wrong with a part of a `useForm` that is not a FormField. */
 export const FormFault = ({ form, name }) => {
   const { errors } = useFormState({ control: form.control });
 
-  return errors[name] ? (
-    <Text color="error" role="alert" size="caption">
-      {errors[name].message}
-    </Text>
-  ) : null;
+  return <Fault error={errors[name]} />;
 };
 
 FormFault.propTypes = { form: PropTypes.object.isRequired, name: PropTypes.string.isRequired };

@@ -2,8 +2,7 @@ import PropTypes from 'prop-types';
 import { Text as NativeText } from 'react-native';
 
 import { style } from './Text.style';
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE } from '../../theme';
 
 const familyOf = ({ bold, code, serif }) => {
   if (code) return style.code;

@@ -40,7 +40,6 @@ export const common = {
   synced: 'cloud-check-outline',
   syncing: 'sync',
   tag: 'pound',
-  theme: 'invert-colors',
   trash: 'trash-can-outline',
   vault: 'archive-outline',
 };

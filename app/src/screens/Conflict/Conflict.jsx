@@ -9,6 +9,7 @@ import {
   Comparison,
   EmptyState,
   ErrorState,
+  Fault,
   Heading,
   LoadingState,
   Screen,
@@ -16,7 +17,7 @@ import {
   Text,
 } from '../../components';
 import { useApp, useLoad, useTask, useToast } from '../../contexts';
-import { GLYPHS, messageOf, WORDS } from '../../modules';
+import { GLYPHS, WORDS } from '../../modules';
 
 const { conflict: words } = WORDS;
 const VIEWS = ['compare', 'merged'].map((value) => ({ label: words.show[value], value }));
@@ -60,11 +61,7 @@ export const Conflict = ({ navigation, route: { params } }) => {
 
   const choices = (
     <View style={style.footer}>
-      {settle.error && (
-        <Text color="error" role="alert" size="caption">
-          {messageOf(settle.error)}
-        </Text>
-      )}
+      <Fault error={settle.error} />
       <Button busy={settle.busy} onPress={() => settle.run({ body: merged.text })}>
         {words.merge}
       </Button>

@@ -10,7 +10,7 @@ export const Prompt = () => {
   const [text, setText] = useState(initial);
 
   const ready = mustEqual === undefined ? text.trim() !== '' : text.trim() === mustEqual.trim();
-  const submit = useTask(async () => answer((await onSubmit(input?.secureTextEntry ? text : text.trim())) ?? true));
+  const submit = useTask(async () => answer((await onSubmit(text.trim())) ?? true));
 
   const handleChange = (next) => {
     setText(next);

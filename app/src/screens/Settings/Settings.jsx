@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 
-import { useSignOut } from './modules/useSignOut';
+import { useSignOut } from './hooks/useSignOut';
 import { Heading, Row, Screen, Segments } from '../../components';
 import { useApp, useExportChoice, useReplica } from '../../contexts';
 import { GLYPHS, syncNewsOf, totalNotes, WORDS } from '../../modules';

@@ -7,7 +7,7 @@ import { ProviderButton } from './components/ProviderButton';
 import { Sample } from './components/Sample';
 import { ServerChoice } from './components/ServerChoice';
 import { SignedOut } from './components/SignedOut';
-import { useServerChoice } from './modules/useServerChoice';
+import { useServerChoice } from './hooks/useServerChoice';
 import { style } from './SignIn.style';
 import { FormButton, FormField, Screen, Segments, Text } from '../../components';
 import { useApp, useForm } from '../../contexts';

@@ -6,7 +6,7 @@ import { Text } from '../../../components';
 import { useReplica } from '../../../contexts';
 import { WORDS } from '../../../modules';
 
-const MAX_FONT_SCALE = 1.2;
+const TITLE_FONT_SCALE = 1.2;
 
 const statusOf = ({ error, live, saving }, { isQueued, readOnly }) => {
   if (error || live?.error) return 'failed';
@@ -24,14 +24,14 @@ export const Title = ({ entry, onPress, readOnly = false, state }) => {
 
   return (
     <Body {...(onPress && { accessibilityHint: WORDS.rename, onPress, role: 'button' })} style={style.title}>
-      <Text aria-level={1} bold center lines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} role="heading">
+      <Text aria-level={1} bold center lines={1} maxFontSizeMultiplier={TITLE_FONT_SCALE} role="heading">
         {entry.title}
       </Text>
       <Text
         center
         color={status === 'failed' ? 'error' : 'muted'}
         lines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={TITLE_FONT_SCALE}
         size="tiny"
       >
         {WORDS.editor.status[status]}

@@ -1,6 +1,4 @@
-import { token } from '../../../theme';
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE, token } from '../../../theme';
 
 /** The theme as the custom properties that the web view's style sheets read. */
 export const lookOf = (fontScale) => ({

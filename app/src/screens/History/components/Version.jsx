@@ -2,9 +2,9 @@ import { View } from '@satoshi-ltd/nano-design';
 import PropTypes from 'prop-types';
 import { useCallback } from 'react';
 
-import { Button, Comparison, EmptyState, ErrorState, Heading, LoadingState, Text } from '../../../components';
+import { Button, Comparison, EmptyState, ErrorState, Fault, Heading, LoadingState, Text } from '../../../components';
 import { useApp, useLoad, useTask, useToast } from '../../../contexts';
-import { formatDateTime, GLYPHS, messageOf, WORDS } from '../../../modules';
+import { formatDateTime, GLYPHS, WORDS } from '../../../modules';
 import { style } from '../History.style';
 import { describeVersion } from '../modules/describeVersion';
 
@@ -53,11 +53,7 @@ export const Version = ({ onRestored, vaultId, version }) => {
         whenSame={<EmptyState icon={GLYPHS.check} title={WORDS.history.same} />}
       />
       <View style={style.footer}>
-        {restore.error && (
-          <Text color="error" role="alert" size="caption">
-            {messageOf(restore.error)}
-          </Text>
-        )}
+        <Fault error={restore.error} />
         <Button busy={restore.busy} disabled={texts.then === texts.now} icon={GLYPHS.restore} onPress={restore.run}>
           {WORDS.history.restore}
         </Button>

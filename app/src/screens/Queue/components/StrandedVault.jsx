@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 
-import { Button, Card, Text } from '../../../components';
+import { Button, Card, Fault, Text } from '../../../components';
 import { useApp, useDialogs, useNoteActions, useTask } from '../../../contexts';
-import { messageOf, WORDS } from '../../../modules';
+import { WORDS } from '../../../modules';
 import { style } from '../Queue.style';
 
 /** The decision about a vault that the server has lost history of, or that was deleted while edits waited here. */
@@ -26,11 +26,7 @@ export const StrandedVault = ({ vault: { id, name, state } }) => {
       <Text color="muted" size="caption">
         {lost ? WORDS.queue.lostCaption : WORDS.queue.deletedCaption}
       </Text>
-      {error && (
-        <Text color="error" role="alert" size="caption">
-          {messageOf(error)}
-        </Text>
-      )}
+      <Fault error={error} />
       {lost && (
         <Button busy={upload.busy} onPress={upload.run} small>
           {WORDS.queue.upload}

@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { Gate } from './Gate';
 import { Article, EmptyState, ErrorState, LoadingState, Screen, Text } from '../../../components';
 import { GLYPHS, WORDS } from '../../../modules';
-import { useSharedNote } from '../modules/useSharedNote';
+import { useSharedNote } from '../hooks/useSharedNote';
 
 const { refusals } = WORDS.sharedLink;
 

@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
 import { useCallback, useRef } from 'react';
 
-import { Button, Text } from '../../../components';
+import { Button, Fault } from '../../../components';
 import { useLoad, useTask } from '../../../contexts';
-import { messageOf, WORDS } from '../../../modules';
+import { WORDS } from '../../../modules';
 import { ProviderService } from '../../../services';
 
 /** `onProof` signs in with the provider's tokens. A refusal for want of an invite code goes to `onInviteFault`. */
@@ -30,11 +30,7 @@ export const ProviderButton = ({ onInviteFault, onProof, provider: { clientId, i
       <Button busy={busy} onPress={run} variant="outlined">
         {WORDS.signIn.withProvider(name)}
       </Button>
-      {error && (
-        <Text color="error" role="alert" size="caption">
-          {messageOf(error)}
-        </Text>
-      )}
+      <Fault error={error} />
     </>
   );
 };

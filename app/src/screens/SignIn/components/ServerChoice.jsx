@@ -2,7 +2,7 @@ import { View } from '@satoshi-ltd/nano-design';
 import PropTypes from 'prop-types';
 import { Platform } from 'react-native';
 
-import { Field, Icon, Segments, Text } from '../../../components';
+import { Fault, Field, Icon, Segments, Text } from '../../../components';
 import { GLYPHS, WORDS } from '../../../modules';
 import { HostService } from '../../../services';
 import { style } from '../SignIn.style';
@@ -42,11 +42,7 @@ export const ServerChoice = ({ choice: { address, change, check, error, health, 
         value={address}
       />
     )}
-    {!own && error && (
-      <Text color="error" role="alert" size="caption">
-        {error.message}
-      </Text>
-    )}
+    {!own && <Fault error={error} />}
   </View>
 );
 

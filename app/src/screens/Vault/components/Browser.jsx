@@ -10,8 +10,8 @@ import { TagChips } from './TagChips';
 import { Button, EmptyState, LoadingState, SearchField } from '../../../components';
 import { useApp, useNoteActions, useTask, useVault, useWide } from '../../../contexts';
 import { GLYPHS, WORDS } from '../../../modules';
-import { useOpenFolders } from '../modules/useOpenFolders';
-import { useRows } from '../modules/useRows';
+import { useOpenFolders } from '../hooks/useOpenFolders';
+import { useRows } from '../hooks/useRows';
 import { style } from '../Vault.style';
 
 /** Finds a note in a vault: by part of its name, by tag, among the recent ones, or in the folder tree. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { treeRows } from './treeRows';
 import { WORDS } from '../../../modules';
+import { treeRows } from '../modules/treeRows';
 
 const RECENT_ON_PHONES = 4;
 const RECENT_BESIDE_TREE = 30;
