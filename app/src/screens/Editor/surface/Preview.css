@@ -1,4 +1,4 @@
-/* The rendered note. Headings, links and code share their rules with the editor, in Surface.css. */
+/* The rendered note. Headings, links and code share their rules with the editor, in Markdown.css. */
 .md-preview {
   overflow: hidden auto;
   overscroll-behavior: contain;

@@ -1,6 +1,7 @@
 'use dom';
 
 import './Surface.css';
+import './Markdown.css';
 import './Preview.css';
 
 import { useDOMImperativeHandle } from 'expo/dom';
