@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { zipSync } from 'fflate';
 
-import { editorOn, openFirstNote, seedVault } from './editor/notes.js';
+import { editorOn, openFirstNote, seedNotes } from './editor/notes.js';
 import { eventually, setStage } from './support/index.js';
 
 const stage = setStage();
@@ -36,7 +36,7 @@ test('the preview renders tables and code, ticks tasks, and runs no HTML', async
 });
 
 test('vault images show, also offline, and a remote image is fetched only on a tap', async () => {
-  const { account, notes, pathOf, vault } = await seedVault(stage.server, {
+  const { account, notes, pathOf, vault } = await seedNotes(stage.server, {
     'Trips/A.md':
       '![[map.svg]]\n\n![route](../files/map.svg)\n\n![[lost.png]]\n\n![view](https://pictures.example/view.svg)',
   });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { register } from 'node:module';
 import { test } from 'node:test';
 
-import { editorOn, seedVault } from './editor/notes.js';
+import { editorOn, seedNotes } from './editor/notes.js';
 import { openWebView } from './editor/webView.js';
 import { eventually, setStage } from './support/index.js';
 import { createClient, createMemoryStorage, openReplica } from '../sdk/index.js';
@@ -17,7 +17,7 @@ const stage = setStage();
 
 /** The phone's two halves: the app's own session and replica here in Node, and its exported web view in Chromium. */
 const openOnPhone = async (t, bodies) => {
-  const seeded = await seedVault(stage.server, bodies);
+  const seeded = await seedNotes(stage.server, bodies);
   const [note] = seeded.notes;
   const vaultId = seeded.vault.id;
   const client = createClient({ session: seeded.account, url: stage.server.url });

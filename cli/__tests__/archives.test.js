@@ -7,6 +7,7 @@ import { unzipSync } from 'fflate';
 
 import { mdvault, scratchFolder } from './command.js';
 import { startServer } from '../../server/__tests__/harness.js';
+import { NO_EMBEDDING } from '../../server/__tests__/settings.js';
 
 const FILES = {
   'Garden/土壤 🌱.md': Buffer.from('\uFEFFpH 6.2\r\n'),
@@ -15,7 +16,7 @@ const FILES = {
 };
 
 let server;
-before(async () => (server = await startServer({ MDVAULT_EMBED_DELAY_MS: '86400000' })));
+before(async () => (server = await startServer(NO_EMBEDDING)));
 after(() => server.close());
 
 const setUp = async (t, files) => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { eventually } from '../support/index.js';
+import { eventually, seedVault } from '../support/index.js';
 
 /** The editor's controls on a page, whether that is the web app or a phone's web view. */
 export const editorOn = (page) => {
@@ -40,17 +40,14 @@ export const editorOn = (page) => {
   return editor;
 };
 
-/** An account with one vault that holds `bodies`, a map from path to text. */
-export const seedVault = async (server, bodies, options) => {
-  const account = await server.signUp(options);
-  const vault = await account.addVault();
-  const notes = [];
-  for (const [path, body] of Object.entries(bodies)) notes.push(await account.addNote(vault, path, body));
+/** `seedVault` with its notes as a list, and the ways to read and write one on the server. */
+export const seedNotes = async (server, bodies, options) => {
+  const { account, documents, vault } = await seedVault(server, bodies, options);
 
   const read = (note) => account.ok('GET', `/documents/${note.id}`);
   return {
     account,
-    notes,
+    notes: Object.values(documents),
     vault,
     read,
     pathOf: (note) => `vaults/${vault.id}/notes/${note.id}`,
@@ -63,7 +60,7 @@ export const seedVault = async (server, bodies, options) => {
 
 /** Seeds a vault and opens its first note on a new device. */
 export const openFirstNote = async (stage, bodies, options) => {
-  const seeded = await seedVault(stage.server, bodies);
+  const seeded = await seedNotes(stage.server, bodies);
   const [note] = seeded.notes;
   const device = await stage.device({ account: seeded.account, path: seeded.pathOf(note), ...options });
   const editor = editorOn(device.page);

@@ -22,7 +22,7 @@ export const openTab = async (stage, tab, { embedded, notes = household.notes, p
   return { ...seeded, device: await stage.device({ account: session, path: `${path}/${tab}`, ...options }) };
 };
 
-/** Changes a plan as the operator's command does, with no word to the account's devices. */
+/** Changes a plan in the database, with no word to the account's devices. */
 export const setPlanQuietly = (stage, { user }, plan) =>
   stage.server.app.db.updateTable('users').set({ plan }).where('id', '=', user.id).execute();
 

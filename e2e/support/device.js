@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import axe from 'axe-core';
 
 import { PHONE } from './browser.js';
-import { PATIENCE_MS } from './eventually.js';
+import { PATIENCE_MS } from '../../server/__tests__/eventually.js';
 
 const REPAINT_MS = 400;
 // Chromium itself logs every request that fails or is refused. Those are the network's news, not the app's faults.

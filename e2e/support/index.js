@@ -5,7 +5,7 @@ import { openDevice } from './device.js';
 import { startServer } from '../../server/__tests__/harness.js';
 
 export { DESKTOP, PHONE, SMALL_PHONE } from './browser.js';
-export { eventually } from './eventually.js';
+export { eventually } from '../../server/__tests__/eventually.js';
 export { manyNotes, seedVault, textsOf, zipOf } from './vault.js';
 export { PASSWORD } from '../../server/__tests__/harness.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { eventually } from './eventually.js';
+import { eventually } from '../../server/__tests__/eventually.js';
 
 /** A new account with one vault that holds `notes`, an object of paths and texts. */
 export const seedVault = async (server, notes = {}, { name = 'Notes', plan } = {}) => {

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
-import { isReplay, until, useRig } from './support/rig.js';
+import { isReplay, useRig } from './support/rig.js';
+import { eventually } from '../../server/__tests__/eventually.js';
 
 const rig = useRig();
 
@@ -172,12 +173,12 @@ it('shows an edit on another open device without being asked, also after the ser
   for (const { replica } of [phone, laptop]) replica.start({ index: false });
 
   await phone.edit(ids['A.md'], 'two');
-  await until(async () => (await laptop.notes())['A.md'] === 'two');
+  await eventually(async () => assert.equal((await laptop.notes())['A.md'], 'two'));
   assert(changed.includes(ids['A.md']));
 
   await rig.server.restart();
   await phone.edit(ids['A.md'], 'three');
-  await until(async () => (await laptop.notes())['A.md'] === 'three');
+  await eventually(async () => assert.equal((await laptop.notes())['A.md'], 'three'));
   await phone.replica.createVault('Second');
-  await until(() => laptop.replica.vaults.length === 2);
+  await eventually(() => assert.equal(laptop.replica.vaults.length, 2));
 });

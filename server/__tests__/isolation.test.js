@@ -5,9 +5,10 @@ import { after, describe, it } from 'node:test';
 import { zipSync } from 'fflate';
 
 import { startServer } from './harness.js';
+import { NO_EMBEDDING } from './settings.js';
 
 const SECRET = 'marmalade';
-const server = await startServer({ MDVAULT_ALLOW_HOSTS: '127.0.0.1', MDVAULT_EMBED_DELAY_MS: '86400000' });
+const server = await startServer({ MDVAULT_ALLOW_HOSTS: '127.0.0.1', ...NO_EMBEDDING });
 after(() => server.close());
 
 /** An account with one of everything, each holding `word`, and the ids by the names that routes give them. */

@@ -1,20 +1,11 @@
 import { after, afterEach, before } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import WebSocket from 'ws';
 
 import { createPhoneStore } from './phoneStore.js';
 import { startServer } from '../../../server/__tests__/harness.js';
+import { NO_EMBEDDING } from '../../../server/__tests__/settings.js';
 import { createAsyncStorage, createClient, openReplica } from '../../index.js';
-
-const PATIENCE_MS = 60_000;
-
-/** Waits until `check` gives something true. */
-export const until = async (check) => {
-  for (const end = Date.now() + PATIENCE_MS; !(await check()); await sleep(10)) {
-    if (Date.now() > end) throw new Error(`This never came true: ${check}`);
-  }
-};
 
 /** Whether a request replays changes. */
 export const isReplay = (url, { method }) => method === 'POST' && url.includes('/changes?');
@@ -112,7 +103,7 @@ export const useRig = () => {
       return { account, vaultId: vault.id, ids, device, onServer, versionsOf };
     },
   };
-  before(async () => (rig.server = await startServer({ MDVAULT_EMBED_DELAY_MS: '86400000' })));
+  before(async () => (rig.server = await startServer(NO_EMBEDDING)));
   afterEach(() => Promise.all(devices.splice(0).map((device) => device.stop())));
   after(() => rig.server.close());
   return rig;

@@ -4,8 +4,9 @@ import { after, before, test } from 'node:test';
 import { openDevice, reaches, shows } from './support.js';
 import { LIMITS } from '../../../core/limits.js';
 import { LIVE } from '../../../core/live.js';
+import { eventually } from '../../../server/__tests__/eventually.js';
 import { startServer } from '../../../server/__tests__/harness.js';
-import { shareNote, until } from '../../../server/realtime/__tests__/support.js';
+import { shareNote } from '../../../server/realtime/__tests__/support.js';
 import { createTabs } from '../../__tests__/support/tabs.js';
 
 let server;
@@ -41,10 +42,10 @@ test('people and their cursors appear, move and go', async (t) => {
   bobLive.awareness.setLocalStateField('cursor', { head: 3 });
 
   const user = { id: guest.user.id, name: guest.user.displayName };
-  await until(() => assert.deepEqual(othersOf(annLive), [{ user, cursor: { head: 3 } }]));
-  await until(() => assert.equal(othersOf(bobLive).length, 1));
+  await eventually(() => assert.deepEqual(othersOf(annLive), [{ user, cursor: { head: 3 } }]));
+  await eventually(() => assert.equal(othersOf(bobLive).length, 1));
   await bobLive.close();
-  await until(() => assert.deepEqual(othersOf(annLive), []));
+  await eventually(() => assert.deepEqual(othersOf(annLive), []));
 });
 
 test('an update that is lost with its socket stays unsent, and goes after reconnecting', async (t) => {
@@ -169,7 +170,7 @@ test('growth past the size limit is shown as an error, and goes through once tex
   annLive.text.insert(0, 'a'.repeat(half));
   bobLive.text.insert(0, 'b'.repeat(half));
   bob.setOffline(false);
-  await until(() => assert.equal(annLive.text.length, 2 * half));
+  await eventually(() => assert.equal(annLive.text.length, 2 * half));
   await ann.replica.sync();
   assert.equal(ann.replica.status.error, null);
   await assert.rejects(
@@ -178,7 +179,7 @@ test('growth past the size limit is shown as an error, and goes through once tex
   );
 
   annLive.text.insert(0, 'more');
-  await until(() => assert.equal(annLive.getState().error.code, 'note_too_large'));
+  await eventually(() => assert.equal(annLive.getState().error.code, 'note_too_large'));
   annLive.text.delete(4, half);
   await reaches(annLive, { error: null, unsent: false });
   assert.equal((await read()).size, half + 4);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import WebSocket from 'ws';
 
-import { until } from '../../../server/realtime/__tests__/support.js';
+import { eventually } from '../../../server/__tests__/eventually.js';
 import { createClient, createMemoryStorage, openReplica, SHARED } from '../../index.js';
 import { createLive } from '../index.js';
 
@@ -81,6 +81,6 @@ export const openDevice = async (t, server, account, note, { values = new Map(),
 
 /** Waits until the session's state has these fields. */
 export const reaches = (session, fields) =>
-  until(() => assert.deepEqual(session.getState(), { ...session.getState(), ...fields }));
+  eventually(() => assert.deepEqual(session.getState(), { ...session.getState(), ...fields }));
 
-export const shows = (session, text) => until(() => assert.equal(session.text.toString(), text));
+export const shows = (session, text) => eventually(() => assert.equal(session.text.toString(), text));

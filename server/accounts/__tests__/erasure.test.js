@@ -5,8 +5,9 @@ import { test } from 'node:test';
 
 import { sql, SqliteAdapter } from 'kysely';
 
+import { eventually } from '../../__tests__/eventually.js';
 import { PASSWORD, startServer } from '../../__tests__/harness.js';
-import { joinNote, until } from '../../realtime/__tests__/support.js';
+import { joinNote } from '../../realtime/__tests__/support.js';
 
 const WORD = 'quokkaberry';
 // These hold only hashes and times, which lead to no one.
@@ -110,7 +111,7 @@ test('deleting an account shuts every way in at once, and then leaves no trace i
 
   await server.restart();
   await server.app.jobs.drain();
-  await until(async () => assert.deepEqual(await placesOf(server, traces), []));
+  await eventually(async () => assert.deepEqual(await placesOf(server, traces), []));
   assert.equal((await neighbour.ok('GET', `/documents/${theirs.id}`)).body, 'Typed. A better plan.');
   assert.equal((await neighbour.ok('GET', `/documents/${theirs.id}/versions`))[0].authorId, null);
 });
@@ -119,7 +120,7 @@ test('a running server erases at once, and the e-mail then starts a new, empty a
   const server = await start(t);
   const { owner, vault, note } = await settleIn(server);
   await owner.ok('DELETE', '/account', { password: PASSWORD });
-  await until(async () => assert.deepEqual(await placesOf(server, [WORD, owner.user.id, vault.id, note.id]), []));
+  await eventually(async () => assert.deepEqual(await placesOf(server, [WORD, owner.user.id, vault.id, note.id]), []));
   assert.deepEqual(await (await server.signUp({ email: owner.email })).ok('GET', '/vaults'), []);
 });
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 
 import { createClient, isOffline } from '../../../sdk/client.js';
+import { eventually } from '../../__tests__/eventually.js';
 import { PASSWORD } from '../../__tests__/harness.js';
-import { until } from '../../realtime/__tests__/support.js';
+import { NO_EMBEDDING } from '../../__tests__/settings.js';
 
 const MOST_WRITES = 2000;
 const PADDING = 'Some more words. '.repeat(200);
@@ -17,7 +18,7 @@ export const enrol = async ({ url }, email = 'owner@example.com') => {
 };
 
 /** The settings of a server whose Pro accounts should not start the model. */
-export const withoutModel = (env) => ({ ...env, MDVAULT_EMBED_DELAY_MS: '86400000' });
+export const withoutModel = (env) => ({ ...env, ...NO_EMBEDDING });
 
 /**
  * Has several writers create and extend notes until they are stopped or the server goes. Each text is a prefix of the
@@ -43,7 +44,7 @@ export const startWriting = (client, vault, name, { writers = 8 } = {}) => {
 
   return {
     acknowledged,
-    reach: (count) => until(() => assert.ok(writes >= count)),
+    reach: (count) => eventually(() => assert.ok(writes >= count)),
     async stop() {
       stopped = true;
       assert.ifError((await running).find((outcome) => outcome instanceof Error));

@@ -7,8 +7,8 @@ import Database from 'better-sqlite3';
 
 import { enrol } from './load.js';
 import { mdvault, scratchFolder, serve } from '../../../cli/__tests__/command.js';
+import { eventually } from '../../__tests__/eventually.js';
 import { PASSWORD } from '../../__tests__/harness.js';
-import { until } from '../../realtime/__tests__/support.js';
 import { needs } from '../../webdav/__tests__/programs.js';
 
 const WORD = 'quokkaberry';
@@ -30,7 +30,7 @@ const useEverything = async (server) => {
   });
   await client.exportVault({ id: vault.id }, { as: 'bytes' });
 
-  await until(async () => assert.equal((await client.getIndexStatus({ id: vault.id })).semanticPending, 0));
+  await eventually(async () => assert.equal((await client.getIndexStatus({ id: vault.id })).semanticPending, 0));
   const run = async (...words) =>
     (await mdvault(words, { env: { MDVAULT_URL: server.url, MDVAULT_TOKEN: secret } })).stdout;
   assert.match(await run('search', 'Notes', '--semantic', 'which earth suits the plant?'), /^quokkaberry\.md/);

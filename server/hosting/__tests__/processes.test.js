@@ -10,8 +10,8 @@ import WebSocket from 'ws';
 import { assertHolds, enrol, followFeed, startWriting, withoutModel } from './load.js';
 import { scratchFolder, serve } from '../../../cli/__tests__/command.js';
 import { createClient } from '../../../sdk/client.js';
+import { eventually } from '../../__tests__/eventually.js';
 import { makeStorage, PASSWORD } from '../../__tests__/harness.js';
-import { until } from '../../realtime/__tests__/support.js';
 
 const SHARED = { MDVAULT_SECRET_KEY: 'a key that both processes are given', MDVAULT_ALLOW_HOSTS: '127.0.0.1' };
 
@@ -47,7 +47,7 @@ describe('two server processes on one PostgreSQL', { skip: !process.env.MDVAULT_
     await first.stop('SIGKILL');
     await doomed.stop();
     const soFar = surviving.acknowledged.size;
-    await until(() => assert.ok(surviving.acknowledged.size > soFar + 10));
+    await eventually(() => assert.ok(surviving.acknowledged.size > soFar + 10));
     await surviving.stop();
     busy = false;
     await reading;
@@ -61,7 +61,7 @@ describe('two server processes on one PostgreSQL', { skip: !process.env.MDVAULT_
     const { first, second, session, vault, at } = await setUp(t);
     const { nudges, closed } = await listenForNudges(second, session);
     const note = await at(first).createDocument({ id: vault.id, path: 'Plan.md', body: 'quarterly #work' });
-    await until(() => assert.ok(nudges.some(({ vaultId }) => vaultId === vault.id)));
+    await eventually(() => assert.ok(nudges.some(({ vaultId }) => vaultId === vault.id)));
     assert.equal((await at(second).search({ vaultId: vault.id, query: 'quarterly' }))[0].docId, note.id);
     await at(first).updateDocument({ id: note.id, etag: note.etag, body: '#home' });
     assert.deepEqual(await at(second).search({ vaultId: vault.id, query: 'quarterly' }), []);
@@ -107,7 +107,7 @@ describe('two server processes on one PostgreSQL', { skip: !process.env.MDVAULT_
 
     const paths = Array.from({ length: 30 }, (_, n) => `${n}.md`);
     await Promise.all(paths.map((path, n) => at(n % 2 ? first : second).createDocument({ id: vault.id, path })));
-    await until(async () => assert.equal((await at(second).listWebhooks())[0].pending, 0));
+    await eventually(async () => assert.equal((await at(second).listWebhooks())[0].pending, 0));
     assert.deepEqual(delivered.sort(), paths.sort());
   });
 
@@ -122,7 +122,7 @@ describe('two server processes on one PostgreSQL', { skip: !process.env.MDVAULT_
 
     const admin = new pg.Client(storage.env.MDVAULT_DATABASE_URL);
     await admin.connect();
-    await until(() => assert.ok(nudges.length > 10));
+    await eventually(() => assert.ok(nudges.length > 10));
     const others = 'datname = current_database() and pid <> pg_backend_pid()';
     await admin
       .query(`select pg_terminate_backend(pid) from pg_stat_activity where ${others}`)
@@ -131,6 +131,6 @@ describe('two server processes on one PostgreSQL', { skip: !process.env.MDVAULT_
     await Promise.all(load);
 
     nudges.length = 0;
-    await until(async () => assert.ok((await write()) && nudges.some(({ vaultId }) => vaultId)));
+    await eventually(async () => assert.ok((await write()) && nudges.some(({ vaultId }) => vaultId)));
   });
 });

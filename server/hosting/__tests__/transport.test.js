@@ -7,8 +7,8 @@ import { test } from 'node:test';
 import { Agent, fetch as fetchWith } from 'undici';
 
 import { mdvault, scratchFolder } from '../../../cli/__tests__/command.js';
+import { eventually } from '../../__tests__/eventually.js';
 import { PASSWORD, startServer } from '../../__tests__/harness.js';
-import { until } from '../../realtime/__tests__/support.js';
 
 const BEHIND_PROXY = { MDVAULT_PUBLIC_URL: 'https://vault.example.com/notes/', MDVAULT_SIGNUP: 'open' };
 
@@ -41,7 +41,7 @@ test('with a certificate the server speaks HTTPS only, and takes up a renewed on
   issueCertificate(folder);
   const body = JSON.stringify({ email: 'owner@example.com', password: PASSWORD });
   const headers = { 'content-type': 'application/json' };
-  const { accessToken } = await until(() => visit('/auth/signup', { method: 'POST', body, headers }));
+  const { accessToken } = await eventually(() => visit('/auth/signup', { method: 'POST', body, headers }));
 
   const login = { MDVAULT_URL: server.url, MDVAULT_TOKEN: accessToken };
   assert.match((await mdvault(['vaults'], { env: login })).stderr, /certificate/);

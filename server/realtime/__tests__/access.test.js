@@ -5,8 +5,9 @@ import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import * as Y from 'yjs';
 
-import { base64, joinNote, openSocket, shareNote, until } from './support.js';
+import { base64, joinNote, openSocket, shareNote } from './support.js';
 import { captureUpdate, liveText } from '../../../core/live.js';
+import { eventually } from '../../__tests__/eventually.js';
 import { PASSWORD, startServer } from '../../__tests__/harness.js';
 
 let server;
@@ -175,7 +176,7 @@ test('a damaged update is either refused or leaves every copy equal', async () =
     { seed: 7, numRuns: 200 },
   );
   const { body } = await read();
-  await until(() => assert.equal(ann.text(), body));
+  await eventually(() => assert.equal(ann.text(), body));
   await server.restart();
   assert.equal((await joinNote(server, guest, note)).text(), body);
 });

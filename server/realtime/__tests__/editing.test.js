@@ -4,8 +4,9 @@ import { after, before, test } from 'node:test';
 import { unzipSync } from 'fflate';
 import * as Y from 'yjs';
 
-import { backUp, base64, joinNote, shareNote, until } from './support.js';
+import { backUp, base64, joinNote, shareNote } from './support.js';
 import { LIMITS } from '../../../core/limits.js';
+import { eventually } from '../../__tests__/eventually.js';
 import { startServer } from '../../__tests__/harness.js';
 import { startReceiver } from '../../outbound/__tests__/receiver.js';
 import { COMPACT_EVERY } from '../log.js';
@@ -76,7 +77,7 @@ test('the body follows by itself, under the name of whoever typed last', async (
   const { bob, guest, note } = await pairOn('a');
   await bob.insert(1, 'b');
   const entry = server.app.db.selectFrom('entries').select(['size', 'authorId']).where('id', '=', note.id);
-  await until(async () =>
+  await eventually(async () =>
     assert.deepEqual({ ...(await entry.executeTakeFirst()) }, { size: 2, authorId: guest.user.id }),
   );
 });
@@ -86,7 +87,7 @@ test('a guest’s typing fires the owner’s webhook', async (t) => {
   const { url, requests } = await startReceiver(t);
   await owner.ok('POST', '/webhooks', { url, events: ['document.updated'], secret: 'a secret of the receiver' });
   await bob.insert(1, 'b');
-  await until(() =>
+  await eventually(() =>
     assert.deepEqual(
       requests.map(({ body }) => JSON.parse(body).documentId),
       [note.id],
@@ -270,7 +271,7 @@ test('two edits that merge past the size limit are both kept, and further growth
   const updates = [ann, bob].map((peer, at) => peer.change((text) => text.insert(0, 'ab'[at].repeat(half))));
   await Promise.all([ann.push(updates[0]), bob.push(updates[1])]);
   assert.equal((await read()).size, 2 * half);
-  await until(() => assert.equal(ann.text().length, 2 * half));
+  await eventually(() => assert.equal(ann.text().length, 2 * half));
 
   const more = ann.change((text) => text.insert(0, 'more'));
   const refusal = await ann.push(more);

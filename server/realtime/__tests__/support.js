@@ -1,27 +1,13 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import WebSocket from 'ws';
 import * as Y from 'yjs';
 
 import { captureUpdate, liveText } from '../../../core/live.js';
-
-const PATIENCE_MS = 30_000;
-const POLL_MS = 5;
+import { eventually } from '../../__tests__/eventually.js';
 
 export const base64 = (bytes) => Buffer.from(bytes).toString('base64');
-
-/** Repeats `check` until its assertions hold, and gives its result. */
-export const until = async (check) => {
-  for (const deadline = Date.now() + PATIENCE_MS; ; await sleep(POLL_MS)) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-    }
-  }
-};
 
 /** An owner's note, shared with a guest. */
 export const shareNote = async (server, body, { role = 'edit', path = 'Private/Plan.md' } = {}) => {
@@ -71,8 +57,9 @@ export const joinNote = async (server, account, note, from) => {
     remove: (at, length) => peer.push(peer.change((body) => body.delete(at, length))),
 
     /** The first message of this type, once it has come. */
-    heard: (type) => until(() => peer.messages.find((message) => message.type === type) ?? assert.fail(`No ${type}`)),
-    shows: (text) => until(() => assert.equal(peer.text(), text)),
+    heard: (type) =>
+      eventually(() => peer.messages.find((message) => message.type === type) ?? assert.fail(`No ${type}`)),
+    shows: (text) => eventually(() => assert.equal(peer.text(), text)),
   };
   socket.on('message', (data) => {
     const message = JSON.parse(data);

@@ -9,10 +9,11 @@ import { mount } from './client.js';
 import { WEBHOOK_EVENTS } from '../../../core/integrations.js';
 import { LIMITS, PLANS } from '../../../core/limits.js';
 import { startServer } from '../../__tests__/harness.js';
+import { NO_EMBEDDING } from '../../__tests__/settings.js';
 import { startReceiver } from '../../outbound/__tests__/receiver.js';
 
 // No note is embedded while these tests run.
-const server = await startServer({ MDVAULT_ALLOW_HOSTS: '127.0.0.1', MDVAULT_EMBED_DELAY_MS: '86400000' });
+const server = await startServer({ MDVAULT_ALLOW_HOSTS: '127.0.0.1', ...NO_EMBEDDING });
 after(() => server.close());
 
 /** Gives a function for the events that have been delivered so far, oldest first. */
