@@ -23,6 +23,8 @@ const targetOf = (name, platform) => {
 
 const config = getDefaultConfig(__dirname);
 
+// Metro's cache is shared by the whole machine, and holds the editor page's absolute path.
+config.cacheVersion = __dirname;
 config.watchFolders = ['app', 'core', 'sdk', 'node_modules'].map((folder) => path.join(ROOT, folder));
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, targetOf(name, platform), platform);
