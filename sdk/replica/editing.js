@@ -4,7 +4,7 @@ import { SHARED } from './view.js';
 import { VaultError } from '../../core/errors.js';
 import { briefOutline } from '../../core/feed.js';
 import { outlineNote } from '../../core/markdown/outline.js';
-import { ancestorsOf, checkPathFor, folderOf, joinPath, nameOf } from '../../core/paths.js';
+import { ancestorsOf, checkPathFor, folderOf, joinPath, nameOf, numberedPath } from '../../core/paths.js';
 import { byteLength, checkNoteText } from '../../core/text.js';
 
 export const notFound = (what) => new VaultError(404, 'not_found', `There is no such ${what} on this device.`);
@@ -53,9 +53,9 @@ export const placeAt = (view, kind, path, ownId) => {
   return joinPath(catalog.byPath(folderOf(path))?.path ?? folderOf(path), nameOf(path));
 };
 
-/** The first of `pathAt(1)`, `pathAt(2)`, … that is free. */
-export const firstFree = (view, pathAt) => {
-  for (let n = 1; ; n += 1) if (!view.catalog.byPath(pathAt(n))) return pathAt(n);
+/** The first of `variant(path, 1)`, `variant(path, 2)`, … that is free. */
+export const firstFree = (view, path, variant = numberedPath) => {
+  for (let n = 1; ; n += 1) if (!view.catalog.byPath(variant(path, n))) return variant(path, n);
 };
 
 /**

@@ -3,7 +3,7 @@ import { entryOf } from './overlay.js';
 import { SHARED } from './view.js';
 import { VaultError } from '../../core/errors.js';
 import { mergeTexts } from '../../core/merge.js';
-import { conflictPath, foldName, numberedPath } from '../../core/paths.js';
+import { conflictPath, foldName } from '../../core/paths.js';
 import { checkNoteText } from '../../core/text.js';
 import { unreachable } from '../client.js';
 
@@ -30,12 +30,7 @@ export const isLiveText = ({ live }, view, row) =>
 /** Adds a conflict copy of `original` to an edit, and gives its id. */
 export const addCopy = (context, view, { next, add }, original, body, base) => {
   const noteId = context.newId();
-  add(
-    'create',
-    noteId,
-    { kind: 'note', path: firstFree(view, (n) => conflictPath(original.path, n)), isCopy: true },
-    body,
-  );
+  add('create', noteId, { kind: 'note', path: firstFree(view, original.path, conflictPath), isCopy: true }, body);
   const conflict = { vaultId: view.vaultId, noteId, originalId: original.id, base: base && next.put(base) };
   if (view.vaultId !== SHARED) next.outbox = { ...next.outbox, conflicts: [...next.outbox.conflicts, conflict] };
   return noteId;
@@ -98,7 +93,7 @@ export const createNotes = (context, view) => {
       edit.write(
         {
           id,
-          path: row?.path ?? lastPaths.get(id) ?? firstFree(view, (n) => numberedPath('Recovered.md', n)),
+          path: row?.path ?? lastPaths.get(id) ?? firstFree(view, 'Recovered.md'),
           etag: '',
         },
         body,
@@ -164,7 +159,7 @@ export const createNotes = (context, view) => {
     createNotes: createMany,
     freePath: async (path) => {
       await view.load();
-      return firstFree(view, (n) => numberedPath(path, n));
+      return firstFree(view, path);
     },
   };
 };

@@ -3,7 +3,7 @@ import { isLiveText } from './notes.js';
 import { entryOf, isAtOrInside, isInTrash, movedPath } from './overlay.js';
 import { planRelinking } from './relink.js';
 import { VaultError } from '../../core/errors.js';
-import { checkPath, foldName, isInside, numberedPath } from '../../core/paths.js';
+import { checkPath, foldName, isInside } from '../../core/paths.js';
 
 /** Moving, deleting and restoring in one vault. `notes` is that vault's reading and saving. */
 export const createOrganising = (context, view, notes) => {
@@ -72,7 +72,7 @@ export const createOrganising = (context, view, notes) => {
     }, options);
 
   const addRestore = ({ add }, { id, kind, path, etag, text, size, outline }) => {
-    const free = firstFree(view, (n) => numberedPath(path, n));
+    const free = firstFree(view, path);
     add('update', id, { kind, path: free, etag, base: text, ...(text && { text, size, outline }) });
   };
 

@@ -6,6 +6,7 @@ import { isDamage, writeChanges } from './file.js';
 import { inBatches } from '../database/chunks.js';
 import { summaryOf } from '../documents/present.js';
 import { entriesOf, withBytes } from '../documents/queries.js';
+import { commitIdAt } from '../sync/cursors.js';
 
 // A save this small is indexed sooner than a thread would start.
 const INLINE_BYTES = 16 * 1024;
@@ -39,10 +40,8 @@ export const createIndexer = (app, files) => {
       .executeTakeFirst();
 
   /** False when the database was restored to before the cursor, even if it has since counted past it again. */
-  const isInHistory = async (vaultId, { seq, commitId }) => {
-    const commits = db.selectFrom('commits').select('id').where('vaultId', '=', vaultId).where('seq', '>=', seq);
-    return seq === 0 || (await commits.orderBy('seq').limit(1).executeTakeFirst())?.id === commitId;
-  };
+  const isInHistory = async (vaultId, { seq, commitId }) =>
+    seq === 0 || (await commitIdAt(db, vaultId, seq)) === commitId;
 
   /** After a bulk write titles and tags are parsed behind. The index follows that work closely, and never repeats it. */
   const awaitOutlines = async (vaultId, entries) => {

@@ -19,10 +19,13 @@ const commitAt = prepared((db, vaultId, seq) =>
     .limit(sql.lit(1)),
 );
 
+/** The id of the commit in which a vault's counter reached `seq`, unless it has not got there. */
+export const commitIdAt = async (db, vaultId, seq) => (await commitAt(db, vaultId, seq))[0]?.id;
+
 const isKnown = async (db, vault, cursor) => {
   if (!cursor || cursor === cursorOf(vault)) return true;
-  const [commit] = await commitAt(db, vault.id, seqOf(cursor));
-  return Boolean(commit) && cursor.endsWith(`.${commit.id}`);
+  const commitId = await commitIdAt(db, vault.id, seqOf(cursor));
+  return Boolean(commitId) && cursor.endsWith(`.${commitId}`);
 };
 
 /** Refuses a cursor from a history that this server no longer has, as after a restore from backup. */

@@ -41,8 +41,8 @@ export const createSession = ({ deliver, note, onEvent, replica, vaultId }) => {
   const handleReplica = ({ ids, type, vaultId: changedVault }) => {
     if (type === 'conflict') catchUp();
     if (type !== 'entries' || changedVault !== vaultId) return;
-    if (!ids || ids.includes(state.id)) catchUp();
-    if (!ids || ids.some((id) => id !== state.id)) host.run('recheckLinks');
+    if (ids.includes(state.id)) catchUp();
+    if (ids.some((id) => id !== state.id)) host.run('recheckLinks');
   };
 
   /** Saves now, and rejects if that fails. The state holds the failure too. */

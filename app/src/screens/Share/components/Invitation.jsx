@@ -3,9 +3,9 @@ import { View } from '@satoshi-ltd/nano-design';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 
-import { Button, Row, Sheet, Text } from '../../../components';
+import { Button, Fault, Row, Sheet, Text } from '../../../components';
 import { useApp, useTask, useToast } from '../../../contexts';
-import { GLYPHS, messageOf, WORDS } from '../../../modules';
+import { GLYPHS, WORDS } from '../../../modules';
 
 /** A collaborator's side of a shared note: whose it is, their own role, and the way out. */
 export const Invitation = ({ noteId }) => {
@@ -47,11 +47,7 @@ export const Invitation = ({ noteId }) => {
       <Text color="muted" size="caption">
         {WORDS.people.leaveMessage}
       </Text>
-      {leave.error && (
-        <Text color="error" role="alert" size="caption">
-          {messageOf(leave.error)}
-        </Text>
-      )}
+      <Fault error={leave.error} />
     </Sheet>
   );
 };

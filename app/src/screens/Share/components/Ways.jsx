@@ -9,7 +9,7 @@ import { People } from './People';
 import { Publishing } from './Publishing';
 import { Button, EmptyState, ErrorState, LoadingState, Segments } from '../../../components';
 import { GLYPHS, WORDS } from '../../../modules';
-import { useSharing } from '../modules/useSharing';
+import { useSharing } from '../hooks/useSharing';
 import { style } from '../Share.style';
 
 const SECTIONS = { people: People, links: Links, publish: Publishing };
