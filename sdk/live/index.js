@@ -1,7 +1,8 @@
 import { fromByteArray } from 'base64-js';
 
-import { HEADS, madeAt, parseJson, piecesOf, UNSENT } from './keys.js';
+import { HEADS, madeAt, piecesOf, UNSENT } from './keys.js';
 import { isOffline } from '../client.js';
+import { parseJson } from '../json.js';
 import { typeOf } from '../replica/files.js';
 import { createLocks } from '../storage/tabs.js';
 
@@ -9,7 +10,7 @@ const engine = () => import('./engine.js');
 
 /** By id, each stored note's `{ head, unsentSince }`, read without loading any text. */
 const readSummaries = async (storage, id = '') => {
-  const heads = (await storage.read(await storage.keys(HEADS + id))).map(parseJson).filter(Boolean);
+  const heads = (await storage.read(await storage.keys(HEADS + id))).map((json) => parseJson(json)).filter(Boolean);
   const unsent = heads.length > 0 ? (await storage.keys(UNSENT + id)).sort() : [];
   return heads.map((head) => {
     const oldest = unsent.find((key) => key.startsWith(piecesOf('unsent', head)));

@@ -1,7 +1,8 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import * as Y from 'yjs';
 
-import { headKey, parseJson, piecesOf } from './keys.js';
+import { headKey, piecesOf } from './keys.js';
+import { parseJson } from '../json.js';
 
 const FROM_SERVER = Symbol('server');
 const FROM_STORAGE = Symbol('storage');

@@ -1,3 +1,5 @@
+import { parseJson } from '../json.js';
+
 /**
  * A shared note on a device is a head, which is written last and names the note's `generation`, and two sets of Yjs
  * updates: `kept` ones that the server has, and `unsent` ones. Each piece has a key of its own, so tabs never
@@ -13,15 +15,6 @@ export const piecesOf = (kind, { id, generation }) => `${kind}/${id}/${generatio
 
 /** When the edit under an unsent key was made. */
 export const madeAt = (key) => key.split('/')[3];
-
-/** The value, or undefined for JSON that is missing or cannot be read. */
-export const parseJson = (json) => {
-  try {
-    return JSON.parse(json);
-  } catch {
-    return undefined;
-  }
-};
 
 export const readHead = async (storage, id) => parseJson((await storage.read([headKey(id)]))[0]);
 

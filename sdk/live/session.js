@@ -1,6 +1,6 @@
-import { parseJson } from './keys.js';
 import { createPresence } from './presence.js';
 import { LIVE } from '../../core/live.js';
+import { parseJson } from '../json.js';
 
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 15_000;

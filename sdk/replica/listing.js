@@ -1,5 +1,5 @@
 import { setHead } from './store.js';
-import { parseStored } from './stored.js';
+import { parseJson } from '../json.js';
 
 const SHARD_ROWS = 64;
 const PREVIEW_RECENT = 20;
@@ -31,7 +31,7 @@ export const createListing = (store) => {
   const readRows = async (wanted, parsed) => {
     const missing = wanted.filter((token) => !parsed.has(token));
     const read = await store.readBlobs(missing);
-    const found = new Map(missing.map((token, at) => [token, parseStored(read[at], Array.isArray)]));
+    const found = new Map(missing.map((token, at) => [token, parseJson(read[at], Array.isArray)]));
     if ([...found.values()].includes(undefined)) listing.isDamaged = true;
     return wanted.map((token) => parsed.get(token) ?? found.get(token) ?? []);
   };

@@ -1,5 +1,6 @@
-import { EMPTY_OUTBOX, parseStored, partTokensOf, readOutbox, writeOutbox } from './stored.js';
+import { EMPTY_OUTBOX, partTokensOf, readOutbox, writeOutbox } from './stored.js';
 import { VaultError } from '../../core/errors.js';
+import { parseJson } from '../json.js';
 
 const FORMAT = 1;
 const ROOT = 'root';
@@ -45,7 +46,7 @@ export const createStore = ({ storage, lock, newId, isShared, prepare, onCommit 
 
   const readRoot = async (json) => {
     if (json === undefined) return EMPTY_ROOT;
-    const root = parseStored(json, ({ format }) => Number.isInteger(format));
+    const root = parseJson(json, ({ format }) => Number.isInteger(format));
     if (root?.format > FORMAT) {
       throw new VaultError(500, 'storage_too_new', 'A newer version of the app stored these notes. Update the app.');
     }

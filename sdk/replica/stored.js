@@ -1,14 +1,6 @@
-const PART_CHANGES = 128;
+import { parseJson } from '../json.js';
 
-/** The value of some JSON if it passes `isValid`, else undefined. */
-export const parseStored = (json, isValid) => {
-  try {
-    const value = JSON.parse(json);
-    return isValid(value) ? value : undefined;
-  } catch {
-    return undefined;
-  }
-};
+const PART_CHANGES = 128;
 
 /**
  * A long queue is stored in `parts`, each `{ token, changes }`, and only its end in the outbox's own record. So a save
@@ -46,7 +38,7 @@ export const writeOutbox = (outbox, put) => {
 export const readOutbox = async (readBlobs, token, known = EMPTY_OUTBOX) => {
   if (!token) return { outbox: EMPTY_OUTBOX };
   const [json = ''] = await readBlobs([token]);
-  const record = parseStored(json, ({ changes, parts, conflicts }) => [changes, parts, conflicts].every(Array.isArray));
+  const record = parseJson(json, ({ changes, parts, conflicts }) => [changes, parts, conflicts].every(Array.isArray));
   if (!record) return { unreadable: [[token, json]] };
 
   const jsons = await readBlobs(record.parts);
@@ -54,7 +46,7 @@ export const readOutbox = async (readBlobs, token, known = EMPTY_OUTBOX) => {
     (name, at) =>
       known.parts.find((part) => part.token === name) ?? {
         token: name,
-        changes: parseStored(jsons[at], Array.isArray),
+        changes: parseJson(jsons[at], Array.isArray),
       },
   );
   if (parts.some(({ changes }) => !changes))
