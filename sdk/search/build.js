@@ -28,6 +28,7 @@ export const buildSegment = async ({ storage, vault, pace }, entries) => {
   let size = 0;
 
   for (let start = 0; start < entries.length && size < POSTINGS_PER_SEGMENT; start += NOTES_PER_READ) {
+    await pace();
     const some = entries.slice(start, start + NOTES_PER_READ);
     const bodies = await vault.readBodies(some.map(({ id }) => id));
     const unchanged = some.map((entry) => stampOf(vault.get(entry.id)) === stampOf(entry));

@@ -103,6 +103,9 @@ export const createSearch = (replica, { quietMs = QUIET_MS } = {}) => {
       replica.vaults.forEach(({ id }) => schedule(id));
     },
 
+    /** Rests the indexing for a moment. The editor calls it at each keystroke. */
+    holdBack: pace.hold,
+
     /** Brings a vault's index up to date now. */
     update,
 

@@ -107,6 +107,20 @@ test('notes are indexed in the background, and not again at the next launch', as
   assert.deepEqual([await titles('apples'), state.writes], [['One'], 0]);
 });
 
+test('indexing rests while someone types, and goes on afterwards', async (t) => {
+  const { account, id, open, state } = await setUp(t);
+  await account.addNote({ id }, 'One.md', 'apples');
+  const { search, titles, update } = await open();
+  const clock = t.mock.method(performance, 'now', () => 0);
+  search.holdBack();
+  const updated = update();
+  await sleep(50);
+  const writesWhileHeld = state.writes;
+  clock.mock.restore();
+  await updated;
+  assert.deepEqual([writesWhileHeld, state.writes > 0, await titles('apples')], [0, true, ['One']]);
+});
+
 test('terms are found in every block of a large index, also after merging', async (t) => {
   const { open } = await setUp(t);
   const { vault, titles, update } = await open();

@@ -5,9 +5,11 @@ import { style } from './Notice.style';
 import { Banner } from '../../../components';
 import { useApp, useReplica, useToast } from '../../../contexts';
 import { GLYPHS, messageOf, WORDS } from '../../../modules';
+import { useSessionState } from '../hooks/useSessionState';
 
 /** The one thing about this note that most needs the user, if there is any. */
-export const Notice = ({ onRetry, state: { error, id, isDeleted, isRemoved, live }, vaultId }) => {
+export const Notice = ({ session, vaultId }) => {
+  const { error, id, isDeleted, isRemoved, live } = useSessionState(session, (state) => state);
   const navigation = useNavigation();
   const { replica } = useApp();
   const { toastError } = useToast();
@@ -19,7 +21,7 @@ export const Notice = ({ onRetry, state: { error, id, isDeleted, isRemoved, live
   const failure = error ?? live?.error;
 
   const notice = [
-    failure && { icon: GLYPHS.alert, onPress: onRetry, text: notices.notSaved(messageOf(failure)) },
+    failure && { icon: GLYPHS.alert, onPress: session.save, text: notices.notSaved(messageOf(failure)) },
     isRemoved && { icon: GLYPHS.viewOnly, text: notices.removed },
     refusal && { icon: GLYPHS.alert, onPress: () => navigation.push('Queue'), text: notices.refused(refusal.message) },
     isDeleted && {
@@ -42,7 +44,6 @@ export const Notice = ({ onRetry, state: { error, id, isDeleted, isRemoved, live
 };
 
 Notice.propTypes = {
-  onRetry: PropTypes.func.isRequired,
-  state: PropTypes.object.isRequired,
+  session: PropTypes.object.isRequired,
   vaultId: PropTypes.string.isRequired,
 };

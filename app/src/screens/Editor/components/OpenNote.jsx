@@ -21,6 +21,7 @@ import { useBookmark } from '../hooks/useBookmark';
 import { useLinkOpener } from '../hooks/useLinkOpener';
 import { useNoteMenu } from '../hooks/useNoteMenu';
 import { useSession } from '../hooks/useSession';
+import { useSessionState } from '../hooks/useSessionState';
 
 export const OpenNote = ({
   note,
@@ -34,12 +35,18 @@ export const OpenNote = ({
   const [matches, setMatches] = useState();
   const [showsLinks, setShowsLinks] = useState(false);
 
-  const { session, state, surface } = useSession({ note, onEvent: (event) => handlers[event.type](event), vaultId });
+  const { session, surface } = useSession({ note, onEvent: (event) => handlers[event.type](event), vaultId });
   const { host } = session;
-  const entry = useReplica((replica) => replica.vault(vaultId).get(state.id)) ?? note;
+  const id = useSessionState(session, (state) => state.id);
+  const isTyping = useSessionState(session, (state) => Boolean(state.isTyping));
+  const people = useSessionState(session, (state) => state.people);
+  const entry = useReplica((replica) => replica.vault(vaultId).get(id)) ?? note;
 
   const isOwn = vaultId !== SHARED;
-  const readOnly = (state.live?.role ?? entry.role ?? note.role) === 'view' || Boolean(state.isRemoved);
+  const readOnly = useSessionState(
+    session,
+    ({ isRemoved, live }) => (live?.role ?? entry.role ?? note.role) === 'view' || Boolean(isRemoved),
+  );
   const preview = Boolean(wantsPreview);
   const isFinding = search !== undefined;
 
@@ -69,10 +76,10 @@ export const OpenNote = ({
   }, [anchor, focus, host, passage]);
 
   useEffect(() => {
-    if (state.id !== noteId) onMove(state.id);
-  }, [noteId, onMove, state.id]);
+    if (id !== noteId) onMove(id);
+  }, [id, noteId, onMove]);
 
-  const showsFormats = !preview && !readOnly && !isFinding && (state.isTyping || wide);
+  const showsFormats = !preview && !readOnly && !isFinding && (isTyping || wide);
   const showsTools = isOwn && (wide || !(showsFormats || isFinding));
   const tools = showsTools && (
     <View style={wide && style.aside}>
@@ -94,7 +101,7 @@ export const OpenNote = ({
     <Screen
       actions={
         <>
-          <People onPress={isOwn ? menu.collaborators : undefined} people={state.people} />
+          <People onPress={isOwn ? menu.collaborators : undefined} people={people} />
           <IconButton
             icon={preview ? GLYPHS.edit : GLYPHS.preview}
             label={preview ? WORDS.editor.edit : WORDS.editor.preview}
@@ -105,12 +112,12 @@ export const OpenNote = ({
         </>
       }
       scroll={false}
-      title={<Title entry={entry} onPress={isOwn ? menu.rename : undefined} readOnly={readOnly} state={state} />}
+      title={<Title entry={entry} onPress={isOwn ? menu.rename : undefined} readOnly={readOnly} session={session} />}
       wide
     >
       <View style={[style.fill, wide && style.beside]}>
         <View style={style.fill}>
-          <Notice onRetry={session.save} state={state} vaultId={vaultId} />
+          <Notice session={session} vaultId={vaultId} />
           <Page preview={preview} readOnly={readOnly} search={search} session={session} surface={surface} />
           {isFinding && !preview && (
             <FindBar
@@ -121,9 +128,7 @@ export const OpenNote = ({
               value={search}
             />
           )}
-          {showsFormats && (
-            <FormatBar canRedo={state.canRedo} canUndo={state.canUndo} closable={!wide} onRun={host.run} />
-          )}
+          {showsFormats && <FormatBar closable={!wide} session={session} />}
         </View>
         {tools}
       </View>

@@ -5,6 +5,7 @@ import { style } from './Title.style';
 import { Text } from '../../../components';
 import { useReplica } from '../../../contexts';
 import { WORDS } from '../../../modules';
+import { useSessionState } from '../hooks/useSessionState';
 
 const TITLE_FONT_SCALE = 1.2;
 
@@ -17,9 +18,9 @@ const statusOf = ({ error, live, saving }, { isQueued, readOnly }) => {
 };
 
 /** The note's name, over how far its text has got: this device, or the server too. */
-export const Title = ({ entry, onPress, readOnly = false, state }) => {
+export const Title = ({ entry, onPress, readOnly = false, session }) => {
   const isQueued = useReplica(({ queue }) => queue.some(({ docId }) => docId === entry.id));
-  const status = statusOf(state, { isQueued, readOnly });
+  const status = useSessionState(session, (state) => statusOf(state, { isQueued, readOnly }));
   const Body = onPress ? Pressable : View;
 
   return (
@@ -44,5 +45,5 @@ Title.propTypes = {
   entry: PropTypes.object.isRequired,
   onPress: PropTypes.func,
   readOnly: PropTypes.bool,
-  state: PropTypes.object.isRequired,
+  session: PropTypes.object.isRequired,
 };

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { useSessionState } from './useSessionState';
 import { useApp, useDialogs, useToast } from '../../../contexts';
 import { messageOf, WORDS } from '../../../modules';
 import { DeviceService } from '../../../services';
@@ -29,7 +30,7 @@ export const useSession = ({ note, onEvent, vaultId }) => {
       vaultId,
     }),
   );
-  const state = useSyncExternalStore(session.subscribe, session.getState);
+  const hasFailed = useSessionState(session, ({ error }) => Boolean(error));
 
   useEffect(() => {
     const stops = [session.start(), DeviceService.onLeave(session.save), navigation.addListener('blur', session.save)];
@@ -46,7 +47,7 @@ export const useSession = ({ note, onEvent, vaultId }) => {
     };
   }, [navigation, session, toast]);
 
-  usePreventRemove(Boolean(state.error), async ({ data }) => {
+  usePreventRemove(hasFailed, async ({ data }) => {
     const mayLeave = await session.flush().then(
       () => true,
       () => confirm({ ...WORDS.editor.leave, danger: true }),
@@ -54,5 +55,5 @@ export const useSession = ({ note, onEvent, vaultId }) => {
     if (mayLeave) navigation.dispatch(data.action);
   });
 
-  return { session, state, surface };
+  return { session, surface };
 };

@@ -25,7 +25,10 @@ export const createSession = ({ deliver, note, onEvent, replica, vaultId }) => {
   const host = createHost({
     body: note.body,
     deliver,
-    onEdit: (edits) => (live.binding() ?? autosave).edited(edits),
+    onEdit: (edits) => {
+      replica.search.holdBack();
+      (live.binding() ?? autosave).edited(edits);
+    },
     onEvent: (event) => (event.status ? update(event.status) : onEvent(event)),
     onSelect: (selection) => live.binding()?.selected(selection),
   });
