@@ -7,7 +7,7 @@ export const FEED_TYPE = 'text/vnd.mdvault.feed';
 /** The header that repeats a page's cursor when there is more, so that the next can be asked for early. */
 export const FEED_NEXT = 'x-vault-next';
 
-/** The counter in a cursor, which is `<counter>.<commit id>`. */
+/** The counter in a cursor, which starts with `<counter>.<commit id>`. */
 export const seqOf = (cursor) => (cursor ? Number.parseInt(cursor, 10) : 0);
 
 /** The part of a commit id, or of a cursor, that names the server process which made the commit. */

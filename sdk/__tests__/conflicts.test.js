@@ -79,11 +79,15 @@ for (const [name, decision, expected] of [
   });
 }
 
-it('gives a second conflict its own name, and no copy is published', async () => {
+it('gives a second conflict its own name, and no copy is published or shared', async () => {
   const { account, id, phone, laptop, syncBoth, onServer } = await conflicted();
   await account.ok('PUT', `/documents/${id}/published`, { published: true });
   await phone.edit(id, 'mine again');
   await laptop.edit(id, 'theirs again');
+  await laptop.sync();
+  const guest = await rig.server.signUp();
+  await account.ok('POST', `/documents/${id}/collaborators`, { email: guest.email, role: 'edit' });
+  await account.ok('POST', `/documents/${id}/share-links`, {});
   await syncBoth();
 
   assert.deepEqual(await onServer(), {
@@ -97,6 +101,21 @@ it('gives a second conflict its own name, and no copy is published', async () =>
       .filter(({ published }) => published)
       .map(({ path }) => path),
     ['A.md'],
+  );
+
+  const sharing = {};
+  for (const entry of phone.vault.entries()) {
+    const count = async (list) => (await account.ok('GET', `/documents/${entry.id}/${list}`)).length;
+    sharing[entry.path] = [await count('collaborators'), await count('share-links'), Boolean(entry.crdtEpoch)];
+  }
+  assert.deepEqual(sharing, {
+    'A.md': [1, 1, true],
+    'A (conflict).md': [0, 0, false],
+    'A (conflict 2).md': [0, 0, false],
+  });
+  assert.deepEqual(
+    (await guest.ok('GET', '/sync/heads')).shared.map((note) => note.id),
+    [id],
   );
 });
 

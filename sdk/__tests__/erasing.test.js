@@ -78,6 +78,25 @@ it('spares a text that reached the trash after the device last looked', async ()
   assert.deepEqual([trashOf(here), (await here.vault.readNote(id)).body], [['Secret.md'], 'unseen']);
 });
 
+for (const [state, remove] of Object.entries({
+  'in the trash': () => {},
+  'erased offline': ({ vault }, id) => vault.eraseNotes([id]),
+  'erased on the server': ({ vault, sync }, id) => vault.eraseNotes([id]).then(() => sync()),
+})) {
+  it(`brings typing in a note that is ${state} back beside the note that took its name`, async () => {
+    const { here, id, onServer } = await withTrash();
+    const { body: base } = await here.vault.readNote(id);
+    await remove(here, id);
+    await here.vault.createNote({ path: 'Secret.md', body: 'unrelated' });
+    await here.vault.saveNote(id, { body: 'typed on', base });
+
+    const expected = { 'Plan.md': 'peas', 'Secret.md': 'unrelated', 'Secret 2.md': 'typed on' };
+    assert.deepEqual(await here.notes(), expected);
+    await here.sync();
+    assert.deepEqual([await here.notes(), await onServer(), here.replica.conflicts], [expected, expected, []]);
+  });
+}
+
 it('keeps the trash on a device whose clock is years ahead', async () => {
   const { device, id } = await withTrash();
   const ahead = await device({ now: () => Date.now() + 1000 * DAY_MS });

@@ -152,3 +152,27 @@ it("versions another device's text that it brings back, before its own edit repl
   await phone.replica.recoverVault(vaultId);
   assert.deepEqual([await phone.notes(), await versionsOf(ids['A.md'])], [{ 'A.md': 'mine' }, ['theirs', 'base']]);
 });
+
+it('misses no note when the server is restored between two pages of a download', onSqlite, async (t) => {
+  const notes = { 'A.md': 'a', 'B.md': 'b', 'C.md': 'c' };
+  const { account, device, ids, vaultId } = await rig.scene(notes);
+  const [phone, laptop] = [await rig.device(account, { vaultId }), await device()];
+  const restore = await copyDataFolder(t);
+  // The edit takes the note to the end of the feed, and the restore back to its start.
+  await laptop.edit(ids['A.md'], 'newer');
+  await laptop.sync();
+
+  phone.intercept = (url, init, send) => {
+    if (!url.includes('/changes?')) return send();
+    phone.isOnline = false;
+    return fetch(`${url}&limit=1`, init);
+  };
+  await phone.sync();
+  assert.deepEqual(await phone.notes(), { 'B.md': 'b' });
+
+  await restore();
+  Object.assign(phone, { intercept: undefined, isOnline: true });
+  await phone.sync();
+  await phone.replica.recoverVault(vaultId);
+  assert.deepEqual([await phone.notes(), phone.replica.vaults[0].state], [notes, 'synced']);
+});

@@ -1,3 +1,4 @@
+import { isLiveNote } from './listing.js';
 import { enqueue, textsOf } from './outbox.js';
 import { newHead, setHead } from './store.js';
 import { SHARED } from './view.js';
@@ -87,8 +88,11 @@ export const editVault = async (context, view, work) => {
         additions.push(change);
         return change;
       };
-      const write = ({ id, path, etag, text }, body) =>
-        add('update', id, { kind: 'note', path, etag, base: text }, body);
+      const write = ({ id, path, etag, text }, body) => {
+        // An edit brings a deleted note back, and another may have taken its path since.
+        const placed = isLiveNote(view.get(id)) ? path : firstFree(view, path);
+        return add('update', id, { kind: 'note', path: placed, etag, base: text }, body);
+      };
 
       const value = await work({ next, add, write });
       if (additions.length > 0) {

@@ -90,14 +90,7 @@ export const createNotes = (context, view) => {
   const savePlain = async (edit, id, body, base) => {
     const row = find(id);
     if (!row?.text) {
-      edit.write(
-        {
-          id,
-          path: row?.path ?? lastPaths.get(id) ?? firstFree(view, 'Recovered.md'),
-          etag: '',
-        },
-        body,
-      );
+      edit.write({ id, path: row?.path ?? lastPaths.get(id) ?? 'Recovered.md', etag: '' }, body);
       return { id, body, conflict: false };
     }
     const current = await textOf(row);

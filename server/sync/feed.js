@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import { cursorOf } from './cursors.js';
+import { cursorOf, midwayCursor } from './cursors.js';
 import { briefOutline, FEED_BATCH, seqOf } from '../../core/feed.js';
 import { inBatches } from '../database/chunks.js';
 import { prepared } from '../database/prepared.js';
@@ -81,7 +81,9 @@ export const readPage = async (app, vaultId, { cursor = '', have = 0, limit, own
   const unparsed = entries.filter(({ bytes, outline }) => bytes && !outline);
   await app.outlines.fill(unparsed.map((entry) => Object.assign(entry, { vaultId })));
   const more = Boolean(overflow) || entries.length === PAGE_ENTRIES;
-  return { entries, cursor: entries.length ? cursorOf(entries.at(-1)) : cursor, more };
+  const last = entries.at(-1);
+  if (!last) return { entries, cursor, more };
+  return { entries, cursor: more ? await midwayCursor(app.db, vaultId, last) : cursorOf(last), more };
 };
 
 /** A page as the public API gives it: a changed note is a Document, and a deleted entry has `deletedAt`. */
