@@ -17,8 +17,8 @@ const SCHEMA = `
   create virtual table postings using fts5vocab(terms, instance);
   create table notes (slot integer primary key, id text not null unique, seq integer not null, facts text);
   create index notes_seq on notes (seq);
-  create table cursor (seq integer not null, commitId text);
-  insert into cursor values (0, null);
+  create table cursor (seq integer not null, headSeq integer not null, commitId text);
+  insert into cursor values (0, 0, null);
   pragma user_version = ${TERMS_VERSION};`;
 const BEFORE_FREQUENCY = '!';
 const LAST_CHARACTER = '\u{10ffff}';
@@ -49,10 +49,12 @@ export const removeIndexFile = (file) => ['-wal', '-shm', ''].forEach((end) => r
  * @param {object} batch
  * @param {string} batch.file
  * @param {number} batch.after the counter that the run follows
- * @param {{ id: string, seq: number, commitId: string, isErased: boolean, note?: { title: string, path: string,
+ * @param {{ seq: number, commitId: string }} batch.head the vault's once the run was read. The run lacks the entries that
+ *   commits up to there took further down the feed, so the index holds only while those are in the vault's history.
+ * @param {{ id: string, seq: number, isErased: boolean, note?: { title: string, path: string,
  *   tags: string[], bytes: Uint8Array } }[]} batch.changes without `note`, an entry that is not or no longer searchable
  */
-export const writeChanges = ({ file, after, changes }) => {
+export const writeChanges = ({ file, after, head, changes }) => {
   const sqlite = connect(file, { fileMustExist: true });
   const write = () => {
     if (sqlite.prepare('select seq from cursor').pluck().get() !== after) return;
@@ -78,7 +80,8 @@ export const writeChanges = ({ file, after, changes }) => {
     // A delete only marks a row, and its words stay in the file until the lists are merged.
     const erases = changes.some(({ id, isErased }) => isErased && find.get(id));
     if (erases) sqlite.exec("insert into terms (terms) values ('optimize')");
-    sqlite.prepare('update cursor set seq = ?, commitId = ?').run(changes.at(-1).seq, changes.at(-1).commitId);
+    const moveCursor = sqlite.prepare('update cursor set seq = ?, headSeq = ?, commitId = ?');
+    moveCursor.run(changes.at(-1).seq, head.seq, head.commitId);
   };
   try {
     sqlite.transaction(write).immediate();
@@ -88,7 +91,7 @@ export const writeChanges = ({ file, after, changes }) => {
 };
 
 const readIndex = (sqlite) => {
-  const readCursor = sqlite.prepare('select seq, commitId from cursor');
+  const readCursor = sqlite.prepare('select seq, headSeq, commitId from cursor');
   const changedNotes = sqlite.prepare('select slot, facts from notes where seq > ? order by slot');
   const range = sqlite.prepare(
     `select term, json_group_array(doc) as slots
@@ -108,7 +111,7 @@ const readIndex = (sqlite) => {
     notes: [],
     count: 0,
     totalLength: 0,
-    cursor: { seq: 0, commitId: null },
+    cursor: { seq: 0, headSeq: 0, commitId: null },
     postings: (term) => postingsFrom(term + BEFORE_FREQUENCY, -1),
     prefixPostings: postingsFrom,
     /** Takes in what has been written since the last call. */

@@ -39,9 +39,9 @@ export const createIndexer = (app, files) => {
       .where('deletedAt', 'is', null)
       .executeTakeFirst();
 
-  /** False when the database was restored to before the cursor, even if it has since counted past it again. */
-  const isInHistory = async (vaultId, { seq, commitId }) =>
-    seq === 0 || (await commitIdAt(db, vaultId, seq)) === commitId;
+  /** False when the database was restored to before the cursor's head, even if it has since counted past it again. */
+  const isInHistory = async (vaultId, { headSeq, commitId }) =>
+    headSeq === 0 || (await commitIdAt(db, vaultId, headSeq)) === commitId;
 
   /** After a bulk write titles and tags are parsed behind. The index follows that work closely, and never repeats it. */
   const awaitOutlines = async (vaultId, entries) => {
@@ -51,7 +51,7 @@ export const createIndexer = (app, files) => {
 
   const readChanges = async (vaultId, after) => {
     const feed = entriesOf(db, vaultId).where('seq', '>', after);
-    const columns = ['id', 'seq', 'commitId', 'kind', 'deletedAt', 'size', 'etag'];
+    const columns = ['id', 'seq', 'kind', 'deletedAt', 'size', 'etag'];
     const entries = await feed.clearSelect().select(columns).orderBy('seq').limit(BATCH_ENTRIES).execute();
     const sized = entries.map((entry) => ({ ...entry, size: isSearchable(entry) ? entry.size : 0 }));
     const [batch] = inBatches(sized, BATCH_BYTES);
@@ -65,10 +65,9 @@ export const createIndexer = (app, files) => {
       notes.set(entry.id, { title, path, tags, bytes: entry.bytes });
     }
     // A note saved between the two reads is missing here, and comes again later in the feed.
-    return batch.map(({ id, seq, commitId, kind, etag }) => ({
+    return batch.map(({ id, seq, kind, etag }) => ({
       id,
       seq,
-      commitId,
       isErased: kind === 'note' && !etag,
       note: notes.get(id),
     }));
@@ -96,7 +95,9 @@ export const createIndexer = (app, files) => {
 
     const changes = await readChanges(vaultId, cursor.seq);
     if (changes.length === 0) return false;
-    await write({ file: files.pathOf(vaultId), after: cursor.seq, changes });
+    // Saves may have come in since the head was read.
+    const latest = (await readHead(vaultId)) ?? head;
+    await write({ file: files.pathOf(vaultId), after: cursor.seq, head: latest, changes });
     const index = files.get(vaultId);
     index.refresh();
     // Reopening weighs a vault again after a bulk write, and finds the file if another process has replaced it.

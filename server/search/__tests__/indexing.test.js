@@ -7,8 +7,10 @@ import Database from 'better-sqlite3';
 import { strToU8, zipSync } from 'fflate';
 
 import { startServer } from '../../__tests__/harness.js';
+import { SQLITE_FILE } from '../../database/open.js';
 
 const PAGE_BYTES = 4096;
+const onSqlite = { skip: Boolean(process.env.MDVAULT_TEST_DATABASE_URL) && 'This copies the database file.' };
 
 let server;
 let owner;
@@ -81,6 +83,22 @@ test('an index of another history, as after a restore, is built again however fa
     assert.equal(await server.app.keywords.pending(restored.id), notes);
     assert.deepEqual([await titles(restored, 'apples'), (await titles(restored, 'pears')).length], [[], notes]);
   }
+});
+
+test('a half-built index misses no note that a restore moves back behind its cursor', onSqlite, async () => {
+  const database = join(server.storage.env.MDVAULT_DATA, SQLITE_FILE);
+  const vault = await owner.addVault();
+  const note = await owner.addNote(vault, 'One.md', 'apples');
+  await owner.addNote(vault, 'A batch of its own.md', 'filler '.repeat(200_000));
+  let backup;
+  await whileStopped(() => (backup = readFileSync(database)));
+  await owner.save(note, 'pears');
+  await whileStopped(() => rmSync(fileOf(vault), { force: true }));
+
+  // This starts the build, and stopping ends it after its first batch.
+  await server.app.keywords.pending(vault.id);
+  await whileStopped(() => writeFileSync(database, backup));
+  assert.deepEqual(await titles(vault, 'apples'), ['One']);
 });
 
 test('an index goes with its vault, also when the vault went while this server was down', async () => {
