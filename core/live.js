@@ -12,6 +12,13 @@ export const LIVE = {
 /** The one Y.Text of a shared note. It holds the body as it is stored, line ends and byte-order mark included. */
 export const liveText = (doc) => doc.getText(LIVE.textName);
 
+/** A quick 32-bit FNV-1a sum, by which a device can tell that its text is not the server's. */
+export const checksumOf = (text) => {
+  let sum = 0x811c9dc5;
+  for (let at = 0; at < text.length; at += 1) sum = Math.imul(sum ^ text.charCodeAt(at), 0x01000193);
+  return sum >>> 0;
+};
+
 /** Makes edits from `textEdits` in one Yjs transaction. */
 export const applyEdits = (doc, edits) => {
   const delta = edits.flatMap(({ from, to, insert }, at) => [

@@ -69,6 +69,7 @@ export type LiveState = {
   reset: boolean;
   update: string;
   etag: string;
+  checksum: number;
   role: 'owner' | 'edit' | 'view';
 };
 

@@ -1,7 +1,7 @@
 import { createJournal } from './journal.js';
 import { erase, headKey, madeAt, piecesOf, readHead } from './keys.js';
 import { VaultError } from '../../core/errors.js';
-import { applyEdits, liveText } from '../../core/live.js';
+import { applyEdits, checksumOf, liveText } from '../../core/live.js';
 import { mergeTexts, textEdits } from '../../core/merge.js';
 import { byteLength, checkNoteText, hasLoneSurrogate } from '../../core/text.js';
 
@@ -144,6 +144,19 @@ const createCopy = (host, head) => {
       });
       notify();
       await flush();
+    },
+
+    /**
+     * Whether the text is not the server's although this answer should have made it so. Tabs share their pieces, so one
+     * may bring in edits that a restore has undone while another has gone on with the new history.
+     */
+    differsFrom: ({ seq, checksum }) =>
+      journal.unsent.size === 0 && journal.position().seq === seq && checksumOf(text.toString()) !== checksum,
+
+    /** Ends a copy that differs from the server. If that cannot be stored, the next sync asks again. */
+    abandon() {
+      head.etag = null;
+      return copy.retire('reset', null);
     },
 
     /** The server has no such shared note. If it still stands in the owner's vault, a restore may have undone edits. */

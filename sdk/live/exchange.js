@@ -45,6 +45,10 @@ export const exchange = async (host, copyOf, note) => {
   if (copy && !answer.reset && answer.epoch === copy.head.epoch) {
     outgoing?.acknowledge(answer);
     copy.receive(answer);
+    if (copy.differsFrom(answer)) {
+      await copy.abandon();
+      return exchange(host, copyOf, note);
+    }
     await copy.flush();
     return copy;
   }

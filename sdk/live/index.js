@@ -87,10 +87,9 @@ export const createLive = async (host) => {
       return { id: note.id, body, conflict: false };
     },
 
-    /** Sends a note's unsent edits, and gives its etag if the server then has the very text that this device had. */
-    async etagIfAllSeen(note) {
+    /** Sends a note's unsent edits, and gives its etag if the server then has the very text that was `seen`. */
+    async etagIfAllSeen(note, seen) {
       const copy = await copyOf(note);
-      const seen = copy?.text.toString();
       return copy && (await exchange(note)) === copy && copy.text.toString() === seen ? copy.head.etag : undefined;
     },
 

@@ -91,11 +91,19 @@ export const createOrganising = (context, view, notes) => {
       }
     });
 
-  const remove = async (plan) => {
-    const { changes, rows } = await edit(plan);
+  /** `plan(addDelete, add)` queues the deletions. That of a shared note among `candidates` keeps the text seen now. */
+  const remove = async (candidates, plan) => {
+    await view.load();
+    const ids = candidates().flatMap((row) => (isLiveText(context, view, row) ? row.id : []));
+    const seen = new Map((await notes.readBodies(ids)).map((text, at) => [ids[at], text]));
+    const { changes, rows } = await edit(({ next, add }) => {
+      const baseOf = (id) => (seen.get(id) === undefined ? undefined : next.put(seen.get(id)));
+      const addDelete = ({ id, kind, path, etag }, within) =>
+        add('delete', id, { kind, path, etag, within, base: baseOf(id) });
+      return plan(addDelete, add);
+    });
     return { undo: () => undo(changes, rows) };
   };
-  const addDelete = (add, { id, kind, path, etag }, within) => add('delete', id, { kind, path, etag, within });
 
   return {
     moveNote,
@@ -112,15 +120,22 @@ export const createOrganising = (context, view, notes) => {
         add('create', newId(), { kind: 'folder', path: placed });
       }),
 
-    deleteNote: (id) => remove(({ add }) => ({ rows: [liveRow(id)], changes: [addDelete(add, liveRow(id))] })),
+    deleteNote: (id) =>
+      remove(
+        () => [view.get(id)],
+        (addDelete) => ({ rows: [liveRow(id)], changes: [addDelete(liveRow(id))] }),
+      ),
 
     /** Deletes each note by the etag seen here, and then the folder if that emptied it, so unseen work survives. */
     deleteFolder: (path) =>
-      remove(({ add }) => {
-        const rows = folderRows(path);
-        const changes = rows.filter(({ kind }) => kind !== 'folder').map((row) => addDelete(add, row, path));
-        return { rows, changes: [...changes, add('delete', folderId(path), { kind: 'folder', path })] };
-      }),
+      remove(
+        () => contentsOf(checkPath(path)),
+        (addDelete, add) => {
+          const rows = folderRows(path);
+          const changes = rows.filter(({ kind }) => kind !== 'folder').map((row) => addDelete(row, path));
+          return { rows, changes: [...changes, add('delete', folderId(path), { kind: 'folder', path })] };
+        },
+      ),
 
     /** Erases notes and files that are in the trash, with their history, here and on every other device. */
     eraseNotes: (ids) =>

@@ -2,7 +2,7 @@ import { publicRole, senderOf } from './members.js';
 import { LiveState, Position } from './schemas.js';
 import { serveSocket } from './socket.js';
 import { readUpdate } from './state.js';
-import { LIVE } from '../../core/live.js';
+import { checksumOf, LIVE } from '../../core/live.js';
 import { fileContent } from '../documents/content.js';
 import { object, params, string } from '../schemas.js';
 
@@ -33,7 +33,8 @@ export default async (app) => {
           await app.writer.settle(access.vaultId);
         }
         const { text, ...state } = await room.exchange(body);
-        return { ...state, etag: fileContent(Buffer.from(text)).etag, role: publicRole(access.role) };
+        const { etag } = fileContent(Buffer.from(text));
+        return { ...state, etag, checksum: checksumOf(text), role: publicRole(access.role) };
       }),
   });
 };

@@ -1,4 +1,4 @@
-import { boolean, object, string } from '../schemas.js';
+import { boolean, integer, object, string } from '../schemas.js';
 
 const seq = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
 
@@ -12,5 +12,6 @@ export const LiveState = object({
   reset: boolean,
   update: string,
   etag: string,
+  checksum: integer,
   role: { type: 'string', enum: ['owner', 'edit', 'view'] },
 });

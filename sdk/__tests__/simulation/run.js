@@ -118,7 +118,11 @@ const settle = async (world) => {
   const replicas = () => world.devices.flatMap((device) => device.replicas);
   const isQuiet = ({ status, vaults }) =>
     status.queued === 0 && !status.error && vaults.every(({ state }) => state !== 'lost');
-  for (let round = 0, quiet = 0; quiet < 2; round += 1) {
+  const heads = async () =>
+    JSON.stringify(await world.server.app.db.selectFrom('vaults').select('seq').orderBy('id').execute());
+  // What one device sends late in a round reaches the others only in the next.
+  for (let round = 0, quiet = 0, before; quiet < 2 || before !== (await heads()); round += 1) {
+    before = await heads();
     assert(round < SETTLING_ROUNDS, `stuck: ${JSON.stringify(replicas().map(({ status }) => status))}`);
     world.devices.forEach(world.recover);
     await world.flush();
