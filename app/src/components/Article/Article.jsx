@@ -1,6 +1,6 @@
 import { View } from '@satoshi-ltd/nano-design';
 import PropTypes from 'prop-types';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { style } from './Article.style';
 import { Block } from './Block';
@@ -23,6 +23,7 @@ const repeatsTitle = ({ level, spans } = {}, title) => level === 1 && spans?.map
 export const Article = ({ children, html, server, title }) => {
   const { toastError } = useToast();
   const list = useRef(null);
+  const [drawn, setDrawn] = useState(FIRST_BLOCKS);
   const parse = useCallback(async () => {
     // Fetched here, so that a launch does not load an HTML parser.
     const { blocksOf } = await import('./blocksOf');
@@ -34,24 +35,25 @@ export const Article = ({ children, html, server, title }) => {
 
   if (!blocks) return error ? <ErrorState error={error} onRetry={reload} /> : <LoadingState />;
 
-  const scrollTo = (index) => index >= 0 && list.current?.scrollToIndex({ animated: false, index });
+  const scrollTo = ({ index }) => setTimeout(() => list.current?.scrollToIndex({ animated: false, index }), DRAW_MS);
+
+  // A block's position is only an estimate until all before it are drawn, so the list starts again with those.
+  const jumpTo = (index) => {
+    if (index >= drawn) setDrawn(index + FIRST_BLOCKS);
+    if (index >= 0) scrollTo({ index });
+  };
 
   const handleFollow = (href) =>
     href.startsWith('#')
-      ? scrollTo(blocks.findIndex(({ id }) => `#${id}` === href))
+      ? jumpTo(blocks.findIndex(({ id }) => `#${id}` === href))
       : DeviceService.openAddress(href).catch(toastError);
-
-  // A block that has not been drawn has no position yet, so the list moves towards it and tries again.
-  const handleUnmeasured = ({ averageItemLength, index }) => {
-    list.current.scrollToOffset({ animated: false, offset: averageItemLength * index });
-    setTimeout(() => scrollTo(index), DRAW_MS);
-  };
 
   return (
     <List
       aria-label={title}
       data={blocks}
-      initialNumToRender={FIRST_BLOCKS}
+      initialNumToRender={drawn}
+      key={drawn}
       keyExtractor={(_, index) => String(index)}
       ListHeaderComponent={
         <View style={style.head}>
@@ -61,7 +63,7 @@ export const Article = ({ children, html, server, title }) => {
           {children}
         </View>
       }
-      onScrollToIndexFailed={handleUnmeasured}
+      onScrollToIndexFailed={scrollTo}
       ref={list}
       renderItem={({ index, item }) => (
         <Block after={blocks[index + 1]} before={blocks[index - 1]} block={item} onFollow={handleFollow} />
