@@ -74,6 +74,15 @@ it('leaves nothing of an account after a wipe, and takes no further save', async
   assert.equal(phone.phone.values.size, 0);
 });
 
+it('lets no other tab write the notes back after a wipe', async () => {
+  const { device } = await rig.scene({ 'A.md': 'private words' });
+  const browser = { phone: createPhoneStore(), tabs: createTabs() };
+  const [left, right] = [await device(browser), await device(browser)];
+  await Promise.all([right.sync(), left.replica.wipe()]);
+  await right.sync();
+  assert.equal(browser.phone.values.size, 0);
+});
+
 it("keeps each tab's offline changes, and sends each once", async () => {
   const { device, ids, onServer } = await rig.scene({ 'A.md': 'a', 'B.md': 'b' });
   const browser = { phone: createPhoneStore(), tabs: createTabs() };

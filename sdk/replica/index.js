@@ -173,7 +173,8 @@ export const openReplica = async (settings) => {
     board.set({ storageError: QUEUE_UNREADABLE });
   }
   context.live = await settings.live?.(liveHost(context));
-  context.onMessage = ({ note }) => (note ? context.onLiveMessage(note) : store.read(() => {})).catch(() => {});
+  context.onMessage = ({ note, isWiped }) =>
+    (isWiped ? close() : note ? context.onLiveMessage(note) : store.read(() => {})).catch(() => {});
   // The counts and conflicts of a vault with unsent changes need its rows.
   for (const id of new Set([...store.outbox.changes, ...store.outbox.conflicts].map(({ vaultId }) => vaultId))) {
     vault(id)
@@ -214,6 +215,8 @@ export const openReplica = async (settings) => {
     tidy: tidyNow,
     close,
     async wipe() {
+      // Other tabs close too, or their next sync would bring the notes back.
+      if (!context.signal.aborted) context.channel?.post({ isWiped: true });
       await close();
       // The root goes first: without it, what an interrupted wipe leaves is never shown.
       await context.lock('store', () =>
