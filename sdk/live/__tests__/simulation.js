@@ -75,10 +75,21 @@ export const sharedNotes = {
       sharedLines: new Set(),
       cutLines: new Set(),
       erasedLines: new Set(),
+      unsavedLines: new Set(),
     });
     world.newSharedLine = () => `${String.fromCodePoint(0x1f600 + (count % 64))} shared ${(count += 1)}\n`;
     ledger.owed = () => [];
-    const { condemn } = ledger;
+    const { condemn, newLine, saved } = ledger;
+    // A line whose save failed may still reach the others, and goes again when its author types on without it.
+    let lastLine;
+    ledger.newLine = () => {
+      world.unsavedLines.add((lastLine = newLine()));
+      return lastLine;
+    };
+    ledger.saved = (text) => {
+      saved(text);
+      if (text.includes(lastLine)) world.unsavedLines.delete(lastLine);
+    };
     ledger.condemn = (text) => {
       condemn(text);
       for (const line of linesOf(text)) world.erasedLines.add(line);
@@ -168,7 +179,7 @@ export const sharedNotes = {
     // A restore from backup takes along what only the server still had, and brings deleted lines back.
     const owed = [...world.owedTexts().flatMap(linesOf), ...(restores > 0 ? [] : world.sharedLines)];
     assert.deepEqual(
-      owed.filter((line) => !kept.has(line) && !world.erasedLines.has(line)),
+      owed.filter((line) => !kept.has(line) && !world.erasedLines.has(line) && !world.unsavedLines.has(line)),
       [],
       'lost: saved lines are nowhere',
     );
