@@ -48,7 +48,11 @@ test('a change made in airplane mode outlasts a relaunch, and is sent on reconne
 
   await setAirplaneMode(false);
   await waitFor(() => expect(screen.queryByText(/queued change/)).toBeNull());
-  expect(await client.getDocument({ id: documents['Soil.md'].id })).toMatchObject({ body: 'pH 6.5', path: 'Earth.md' });
+  // The banner goes as soon as the server answers, a moment before the change has arrived.
+  const { id } = documents['Soil.md'];
+  await waitFor(async () =>
+    expect(await client.getDocument({ id })).toMatchObject({ body: 'pH 6.5', path: 'Earth.md' }),
+  );
 });
 
 test('a picked file is imported, and the export reaches the share sheet as a zip', async () => {
